@@ -1,0 +1,59 @@
+const RELEASE_TIME_CONSTANT_SEC = 0.008;
+// Eight time constants: the level is 69 dB down when the source stops.
+const RELEASE_DURATION_SEC = 8 * RELEASE_TIME_CONSTANT_SEC;
+const BEND_TIME_CONSTANT_SEC = 0.015;
+
+/** Starts one pluck of `sample`: a buffer source and its gain node, connected to `outputNode`. */
+export function startVoice({ audioContext, outputNode, sample, pluck, bendSemitones }) {
+  const { midi, startTime, gain, pitchCurve } = pluck;
+  const getPlaybackRate = (semitones) => 2 ** ((midi + semitones - sample.midi) / 12);
+
+  const sourceNode = audioContext.createBufferSource();
+  sourceNode.buffer = sample.buffer;
+  sourceNode.detune.value = 100 * bendSemitones;
+  const initialRate = getPlaybackRate(pitchCurve[0]?.offsetSec === 0 ? pitchCurve[0].semitones : 0);
+  sourceNode.playbackRate.value = initialRate;
+  if (pitchCurve.length > 0) sourceNode.playbackRate.setValueAtTime(initialRate, startTime);
+  for (const { offsetSec, semitones } of pitchCurve.filter((point) => point.offsetSec > 0)) {
+    sourceNode.playbackRate.linearRampToValueAtTime(
+      getPlaybackRate(semitones),
+      startTime + offsetSec,
+    );
+  }
+
+  const gainNode = audioContext.createGain();
+  gainNode.gain.value = gain;
+  sourceNode.connect(gainNode);
+  gainNode.connect(outputNode);
+  sourceNode.start(startTime);
+
+  const lowestRate = getPlaybackRate(Math.min(0, ...pitchCurve.map((point) => point.semitones)));
+  let endTime = startTime + sample.buffer.duration / lowestRate;
+
+  return {
+    startTime,
+
+    hasEnded: (time) => time >= endTime,
+
+    bendPitch(semitones, time) {
+      sourceNode.detune.setTargetAtTime(100 * semitones, time, BEND_TIME_CONSTANT_SEC);
+    },
+
+    /** Fades the voice out from `time`, unless it ends before that fade would. */
+    scheduleRelease(time) {
+      if (time + RELEASE_DURATION_SEC >= endTime) return;
+      endTime = time + RELEASE_DURATION_SEC;
+      gainNode.gain.cancelScheduledValues(time);
+      gainNode.gain.setTargetAtTime(0, time, RELEASE_TIME_CONSTANT_SEC);
+      sourceNode.stop(endTime);
+    },
+
+    disposeNodes() {
+      sourceNode.stop();
+      sourceNode.disconnect();
+      gainNode.disconnect();
+      // react-native-audio-api copies the PCM data per source; this frees the copy immediately.
+      sourceNode.buffer = null;
+    },
+  };
+}
