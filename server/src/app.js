@@ -1,0 +1,41 @@
+import { fileURLToPath } from "node:url";
+import autoload from "@fastify/autoload";
+import Fastify from "fastify";
+import { sendError } from "./plugins/errors.js";
+
+const BODY_LIMIT_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Builds the API from its dependencies. The caller listens, and ends `pool` after `app.close()`. */
+export async function buildApp({ config, pool, clock, paymentProcessor, mailer }) {
+  const app = Fastify({
+    logger: config.logger && { ...config.logger, serializers: { req: serializeRequest } },
+    trustProxy: config.trustedProxies,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
+  app.decorate("config", config);
+  app.decorate("pool", pool);
+  app.decorate("clock", clock);
+  app.decorate("paymentProcessor", paymentProcessor);
+  app.decorate("mailer", mailer);
+
+  await app.register(autoload, { dir: resolveDirectory("plugins") });
+  await app.register(autoload, {
+    dir: resolveDirectory("modules"),
+    matchFilter: /routes\.js$/i,
+    indexPattern: /^$/,
+    dirNameRoutePrefix: false,
+  });
+  return app;
+}
+
+function resolveDirectory(name) {
+  return fileURLToPath(new URL(name, import.meta.url));
+}
+
+/** Omits the query string, which can hold tokens and search text. */
+function serializeRequest(request) {
+  return { method: request.method, path: request.url.split("?")[0] };
+}

@@ -1,0 +1,25 @@
+import { fileURLToPath } from "node:url";
+import { runner } from "node-pg-migrate";
+
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
+
+const SILENT_LOGGER = { debug() {}, info() {}, warn() {}, error() {} };
+
+/** Applies the pending migrations in one transaction and returns their names. */
+export async function migrateDatabase(pool) {
+  const client = await pool.connect();
+  try {
+    const migrations = await runner({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      direction: "up",
+      migrationsTable: "schema_migrations",
+      singleTransaction: true,
+      advisoryLockMode: "wait",
+      logger: SILENT_LOGGER,
+    });
+    return migrations.map((migration) => migration.name);
+  } finally {
+    client.release();
+  }
+}

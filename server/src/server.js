@@ -1,0 +1,29 @@
+import closeWithGrace from "close-with-grace";
+import { buildApp } from "./app.js";
+import { exitWithError } from "./cli/runCommand.js";
+import { systemClock } from "./clock.js";
+import { readConfig } from "./config.js";
+import { createPool } from "./database/pool.js";
+import { createSmtpMailer } from "./mailer.js";
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+async function startServer() {
+  const config = readConfig();
+  const pool = createPool(config);
+  const app = await buildApp({
+    config,
+    pool,
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+  });
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ signal, err }) => {
+    app.log[err ? "error" : "info"]({ signal, err }, "shutting down");
+    await app.close();
+    await pool.end();
+  });
+  await app.listen({ host: config.host, port: config.port });
+}
+
+await startServer().catch(exitWithError);
