@@ -1,0 +1,100 @@
+import { AudioContext, AudioManager, PlaybackNotificationManager } from "react-native-audio-api";
+
+import { createAudioSession } from "../audio/audioSession.js";
+
+const SESSION_OPTIONS = {
+  // The playback category sounds with the ring switch off and with the screen locked.
+  playback: { iosCategory: "playback", iosMode: "default" },
+  // Measurement mode turns off the input processing that distorts a string's decay.
+  measurement: {
+    iosCategory: "playAndRecord",
+    iosMode: "measurement",
+    iosOptions: ["defaultToSpeaker", "allowBluetoothA2DP"],
+  },
+};
+
+// Android 13 and the iOS lock screen draw a pause button only, so both controls stop playback.
+const STOP_CONTROLS = ["pause", "stop"];
+const STOP_EVENTS = [
+  "playbackNotificationPause",
+  "playbackNotificationStop",
+  "playbackNotificationDismissed",
+];
+
+/** On Android the notification also holds the foreground service that keeps the process alive. */
+async function updateNotification(title) {
+  if (!title) {
+    if (await PlaybackNotificationManager.isActive()) await PlaybackNotificationManager.hide();
+    return;
+  }
+  await PlaybackNotificationManager.show({ title, artist: "Yanzhu", state: "playing" });
+  for (const control of STOP_CONTROLS) {
+    await PlaybackNotificationManager.enableControl(control, true);
+  }
+}
+
+/** Adapts react-native-audio-api: one audio context, the audio session and the notification. */
+export function createAudioService() {
+  let audioContext = null;
+  let appliedMode = null;
+
+  function getAudioContext() {
+    audioContext ??= new AudioContext();
+    return audioContext;
+  }
+
+  async function activateSession(mode) {
+    if (appliedMode !== mode) {
+      AudioManager.setAudioSessionOptions(SESSION_OPTIONS[mode]);
+      await AudioManager.setAudioSessionActivity(true);
+      // On Android this call requests audio focus.
+      if (appliedMode === null) AudioManager.observeAudioInterruptions(true);
+      appliedMode = mode;
+    }
+    await getAudioContext().resume();
+    // resume() resolves even when the output stream fails to start.
+    if (audioContext.state !== "running") {
+      throw new Error(`audioContext.state must be running, received ${audioContext.state}`);
+    }
+  }
+
+  async function deactivateSession() {
+    appliedMode = null;
+    AudioManager.observeAudioInterruptions(false);
+    await audioContext?.suspend();
+    await AudioManager.setAudioSessionActivity(false);
+  }
+
+  const { claimSession, revokeClaims } = createAudioSession({
+    async applyState(state) {
+      if (state) await activateSession(state.mode);
+      await updateNotification(state?.notificationTitle);
+      if (!state) await deactivateSession();
+    },
+  });
+
+  function revokeAllClaims(reason) {
+    // The system has deactivated or rerouted the session, so the next claim activates it again.
+    appliedMode = null;
+    revokeClaims(reason);
+  }
+
+  AudioManager.addSystemEventListener("interruption", ({ type }) => {
+    if (type === "began") revokeAllClaims("interrupted");
+  });
+  // Only iOS emits routeChange. On Android the library reopens the stream on the next output.
+  AudioManager.addSystemEventListener("routeChange", ({ reason }) => {
+    if (reason === "OldDeviceUnavailable") revokeAllClaims("disconnected");
+  });
+  for (const eventName of STOP_EVENTS) {
+    PlaybackNotificationManager.addEventListener(eventName, () =>
+      revokeClaims("stopped", (claim) => Boolean(claim.notificationTitle)),
+    );
+  }
+
+  return {
+    getAudioContext,
+    claimSession,
+    decodeAsset: (assetModule) => getAudioContext().decodeAudioData(assetModule),
+  };
+}
