@@ -1,0 +1,43 @@
+import { Converter } from "opencc-js";
+import { normaliseSearchText } from "./searchTerms.js";
+
+const convertToSimplified = Converter({ from: "tw", to: "cn" });
+const TRADITIONAL_CONVERTERS = ["tw", "hk", "t"].map((to) => Converter({ from: "cn", to }));
+
+function getChineseSpellings(text) {
+  const simplifiedText = convertToSimplified(text);
+  return [
+    text,
+    simplifiedText,
+    ...TRADITIONAL_CONVERTERS.map((convert) => convert(simplifiedText)),
+  ];
+}
+
+/** Returns the syllables spaced and joined, with ü both as u and as the v of pinyin keyboards. */
+function getPinyinSpellings(pinyin) {
+  const keyboardSpelling = pinyin.normalize("NFD").replace(/u\u0308/gi, "v");
+  return [pinyin, keyboardSpelling]
+    .map(normaliseSearchText)
+    .flatMap((spelling) => [spelling, spelling.replaceAll(" ", "")]);
+}
+
+function joinSpellings(name, chineseName, pinyin) {
+  const spellings = [
+    ...getChineseSpellings(name),
+    ...getChineseSpellings(chineseName ?? ""),
+    ...getPinyinSpellings(pinyin ?? ""),
+  ];
+  return [...new Set(spellings.map(normaliseSearchText))].filter(Boolean).join(" ");
+}
+
+/** Returns the two lines of a score's searchText: each spelling of its title and of its composer. */
+export function buildSearchText(metadata) {
+  return {
+    titleSearchText: joinSpellings(metadata.title, metadata.titleChinese, metadata.titlePinyin),
+    composerSearchText: joinSpellings(
+      metadata.composer,
+      metadata.composerChinese,
+      metadata.composerPinyin,
+    ),
+  };
+}

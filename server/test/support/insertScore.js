@@ -1,0 +1,29 @@
+import { saveScore } from "../../src/modules/scores/repository.js";
+import { buildSearchText } from "../../src/modules/scores/searchText.js";
+
+/** Inserts a score without pages. `fields` needs an `id`; the other fields have defaults. */
+export async function insertScore(pool, fields) {
+  const score = {
+    title: "Untitled",
+    composer: "Anonymous",
+    rank: 100,
+    era: "classic",
+    difficulty: 1,
+    key: "D",
+    kind: "piece",
+    tempoBpm: 60,
+    techniqueIds: [],
+    coverImageUrl: "",
+    pageImageUrls: [],
+    pages: [],
+    description: "",
+    source: "Test fixture",
+    licence: "CC0-1.0",
+    fileName: `${fields.id}.abc`,
+    inputHash: "",
+    contentHash: "",
+    updatedAt: new Date("2027-01-01T00:00:00Z"),
+    ...fields,
+  };
+  await saveScore(pool, { ...score, ...buildSearchText(score) });
+}
