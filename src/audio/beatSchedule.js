@@ -4,6 +4,9 @@ export const SCHEDULING_LEAD_SEC = 0.06;
 /** How far ahead clicks are scheduled when they are not steady. It exceeds a 2 s stall. */
 export const CLICK_LOOKAHEAD_SEC = 3;
 
+/** Finished segments stay this long, for a beat indicator that is delayed to match a speaker. */
+export const HISTORY_SEC = 1;
+
 /**
  * A beat schedule is an array of segments in time order. It is plain data, so the UI thread can
  * evaluate it on every frame. A segment lasts until the next one starts.
@@ -14,6 +17,7 @@ export const CLICK_LOOKAHEAD_SEC = 3;
  * @property {number} beatsPerSecond
  * @property {number} beatCount Beats in a full bar.
  * @property {number} bpm
+ * @property {number} [endTime] Absent when the segment loops.
  */
 
 /** Returns the index of the segment that contains `time`, or -1 before the first one. */
@@ -34,12 +38,13 @@ export function getTimeAtBeat(segment, beat) {
   return segment.startTime + (beat - segment.startBeat) / segment.beatsPerSecond;
 }
 
-/** Returns the segment at `time` with `beatIndex` and `beatFraction`, or null before the start. */
+/** Returns the segment at `time` with `beatIndex` and `beatFraction`, or null outside the schedule. */
 export function getBeatPositionAt(segments, time) {
   "worklet";
   const index = findSegmentIndex(segments, time);
   if (index < 0) return null;
   const segment = segments[index];
+  if (time >= (segment.endTime ?? Infinity) && index === segments.length - 1) return null;
   const beat = getBeatAt(segment, time);
   return {
     ...segment,

@@ -2,6 +2,7 @@ import { startAudioTicker } from "./audioTicker.js";
 import { startBarLoop } from "./barLoop.js";
 import {
   CLICK_LOOKAHEAD_SEC,
+  HISTORY_SEC,
   SCHEDULING_LEAD_SEC,
   findSegmentIndex,
   getBeatAt,
@@ -15,9 +16,6 @@ import { getNextTrainerBpm } from "./tempo.js";
 /** A loop never stops closer than this to the start of one of its clicks. */
 const ONSET_MARGIN_SEC = 0.002;
 
-/** Finished segments stay this long, for a beat indicator that is delayed to match a speaker. */
-const HISTORY_SEC = 1;
-
 /**
  * Creates a metronome that loops one rendered bar on the audio thread, so a steady tempo needs no
  * JavaScript. Each change of settings starts a new segment with its own loop.
@@ -28,7 +26,7 @@ const HISTORY_SEC = 1;
  * @param {typeof startAudioTicker} [options.startTicker]
  */
 export function createMetronome({ audioContext, onTempoChange, startTicker = startAudioTicker }) {
-  let segments = [];
+  const segments = [];
   let stopTicker = null;
 
   /** `completedBarCount` is the number of bars already played towards the next trainer step. */
@@ -51,16 +49,20 @@ export function createMetronome({ audioContext, onTempoChange, startTicker = sta
     segments.push(segment);
   }
 
-  function removeSegments(startIndex, count) {
-    for (const { source } of segments.splice(startIndex, count)) {
-      source?.stop();
-      source?.disconnect();
-    }
+  function releaseSource(segment) {
+    segment.source?.stop();
+    segment.source?.disconnect();
+    segment.source = null;
+  }
+
+  function removeSegmentsFrom(index) {
+    segments.splice(index).forEach(releaseSource);
   }
 
   function removeFinishedSegments() {
-    const index = findSegmentIndex(segments, audioContext.currentTime - HISTORY_SEC);
-    removeSegments(0, Math.max(0, index));
+    const { currentTime } = audioContext;
+    segments.slice(0, segments.indexOf(findSegment(currentTime))).forEach(releaseSource);
+    segments.splice(0, segments.indexOf(findSegment(currentTime - HISTORY_SEC)));
   }
 
   function findSegment(time) {
@@ -122,7 +124,7 @@ export function createMetronome({ audioContext, onTempoChange, startTicker = sta
   }
 
   function stopPlayback() {
-    removeSegments(0, segments.length);
+    removeSegmentsFrom(0);
     updateTicker();
   }
 
@@ -148,7 +150,7 @@ export function createMetronome({ audioContext, onTempoChange, startTicker = sta
     const isIntervalContinued =
       previous.settings.speedTrainer && settings.bpm === previous.settings.bpm;
 
-    removeSegments(segments.indexOf(previous) + 1, segments.length);
+    removeSegmentsFrom(segments.indexOf(previous) + 1);
     previous.source?.stop(startTime);
     appendSegment({
       settings,
