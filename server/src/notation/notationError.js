@@ -1,0 +1,23 @@
+const MAX_PROBLEM_COUNT = 50;
+
+function formatProblem({ barNumber, message }) {
+  return barNumber === null ? message : `bar ${barNumber}: ${message}`;
+}
+
+/** A score that cannot be engraved or played. `problems` is `[{ barNumber | null, message }]`. */
+export class NotationError extends Error {
+  constructor(problems) {
+    const problemsByText = new Map(problems.map((problem) => [formatProblem(problem), problem]));
+    const distinctProblems = [...problemsByText.values()]
+      .sort((first, second) => (first.barNumber ?? -1) - (second.barNumber ?? -1))
+      .slice(0, MAX_PROBLEM_COUNT);
+    super(distinctProblems.map(formatProblem).join("\n"));
+    this.name = "NotationError";
+    this.problems = distinctProblems;
+  }
+}
+
+/** Returns a NotationError with one problem that concerns the whole file. */
+export function createFileError(message) {
+  return new NotationError([{ barNumber: null, message }]);
+}

@@ -1,0 +1,107 @@
+import { createFileError, NotationError } from "../notationError.js";
+import { checkBarLengths, numberBars } from "./barLengths.js";
+import { checkEvents } from "./eventChecks.js";
+import { resolveKey } from "./keys.js";
+import { formatMetre, getBeatQuarters, isSupportedMetre } from "./metres.js";
+import { HAND_NAMES, isRest, MAX_BAR_COUNT } from "./model.js";
+import { checkRepeats, getBarOrder, markEndings } from "./repeats.js";
+
+const MAX_EVENTS_PER_BAR = 64;
+
+function assertHandSizes(hands) {
+  if (!hands.flat().some((bar) => !bar.events.every(isRest))) {
+    const problems = [...hands.flat().flatMap((bar) => bar.problems), "the score has no notes"];
+    throw new NotationError(problems.map((message) => ({ barNumber: null, message })));
+  }
+  if (hands.length > HAND_NAMES.length) {
+    throw createFileError(`the score has ${hands.length} voices or staves; the limit is 2`);
+  }
+  const [rightCount, leftCount = rightCount] = hands.map((bars) => bars.length);
+  if (Math.max(rightCount, leftCount) > MAX_BAR_COUNT) {
+    throw createFileError(`the score has more than ${MAX_BAR_COUNT} bars`);
+  }
+  if (rightCount !== leftCount) {
+    throw createFileError(`the right hand has ${rightCount} bars and the left hand ${leftCount}`);
+  }
+}
+
+function normalizeEvent(event, semitones) {
+  return {
+    ...event,
+    pitches: event.pitches
+      .map((pitch) => ({ ...pitch, midi: pitch.midi + semitones }))
+      .sort((first, second) => first.midi - second.midi),
+    graceMidis: event.graceMidis.map((midi) => midi + semitones),
+    techniqueIds: [...new Set(event.techniqueIds)],
+    articulations: [...new Set(event.articulations)],
+  };
+}
+
+/** A repeat sign or ending that is written in either hand applies to both. */
+function mergeHands(hands, semitones) {
+  return hands[0].map(({ metre }, barIndex) => {
+    const handBars = hands.map((bars) => bars[barIndex]);
+    return {
+      metre,
+      hands: handBars.map((bar) => bar.events.map((event) => normalizeEvent(event, semitones))),
+      isRepeatStart: handBars.some((bar) => bar.isRepeatStart),
+      playCount: Math.max(...handBars.map((bar) => bar.playCount)),
+      endingNumbers: handBars.find((bar) => bar.endingNumbers.length > 0)?.endingNumbers ?? [],
+      hasDoubleBarline: handBars.some((bar) => bar.hasDoubleBarline),
+      problems: handBars.flatMap((bar) => bar.problems),
+    };
+  });
+}
+
+/** Returns why the other checks cannot run on `bar`, or undefined. */
+function getStructuralProblem({ metre, hands }) {
+  if (!metre) return "the bar has no metre; free metre is not supported";
+  if (!isSupportedMetre(metre)) return `metre ${formatMetre(metre)} is not supported`;
+  if (hands.some((events) => events.length > MAX_EVENTS_PER_BAR)) {
+    return `the bar has more than ${MAX_EVENTS_PER_BAR} notes in one hand`;
+  }
+}
+
+/** Restates `tempo` in a beat of `metre`, so that the metronome's BPM counts its clicks. */
+function resolveTempo(tempo, metre) {
+  const tempoBeatQuarters = getBeatQuarters(metre, tempo?.beatQuarters);
+  const tempoBpm = tempo && Math.round((tempo.bpm * tempo.beatQuarters) / tempoBeatQuarters);
+  return { tempoBeatQuarters, tempoBpm };
+}
+
+/**
+ * Validates a parser's output and returns `{ metadata, score }`, or throws a NotationError.
+ * `hands` is SourceBar[][]; `tempo` is `{ bpm, beatQuarters }`; `problems` concern the whole file.
+ */
+export function buildScore({ metadata, hands, fifths, tempo, problems }, { transposeToKey } = {}) {
+  assertHandSizes(hands);
+  const { tonic, ...fileMetadata } = metadata;
+  const { key, tonicMidi, semitones } = resolveKey({ fifths, tonic, transposeToKey });
+  const bars = mergeHands(hands, semitones);
+
+  const malformedIndex = bars.findIndex(getStructuralProblem);
+  if (malformedIndex !== -1) {
+    numberBars(bars.slice(0, malformedIndex));
+    const barNumber = (bars[malformedIndex - 1]?.number ?? 0) + 1;
+    throw new NotationError([{ barNumber, message: getStructuralProblem(bars[malformedIndex]) }]);
+  }
+
+  numberBars(bars);
+  markEndings(bars);
+  const { tempoBeatQuarters, tempoBpm } = resolveTempo(tempo, bars[0].metre);
+  const score = { key, tonicMidi, tempoBeatQuarters, bars, barOrder: getBarOrder(bars) };
+  checkBarLengths(bars);
+  checkRepeats(bars, score.barOrder);
+  checkEvents(score);
+
+  const allProblems = [
+    ...problems.map((message) => ({ barNumber: null, message })),
+    ...bars.flatMap((bar) => bar.problems.map((message) => ({ barNumber: bar.number, message }))),
+  ];
+  if (allProblems.length > 0) throw new NotationError(allProblems);
+
+  const givenEntries = Object.entries({ ...fileMetadata, key, tempoBpm }).filter(
+    ([, value]) => value !== undefined && value !== "",
+  );
+  return { metadata: Object.fromEntries(givenEntries), score };
+}
