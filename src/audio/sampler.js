@@ -79,6 +79,15 @@ export function createSampler({ audioContext, samples }) {
     string.voices.forEach((voice) => voice.bendPitch(semitones, now));
   }
 
+  /** Cancels the plucks scheduled at or after `time`. Earlier ones ring on. */
+  function cancelPlucksFrom(time) {
+    const cancelTime = Math.max(time, audioContext.currentTime);
+    for (const string of strings) {
+      disposeVoices(string, (voice) => voice.startTime >= cancelTime);
+      string.voices.forEach((voice) => voice.cancelReleaseFrom(cancelTime));
+    }
+  }
+
   /** Fades out the sounding voices, cancels the scheduled ones and resets every bend. */
   function stopAll() {
     const now = audioContext.currentTime;
@@ -89,5 +98,5 @@ export function createSampler({ audioContext, samples }) {
     }
   }
 
-  return { pluckString, bendString, stopAll };
+  return { pluckString, bendString, cancelPlucksFrom, stopAll };
 }

@@ -28,24 +28,34 @@ export function startVoice({ audioContext, outputNode, sample, pluck, bendSemito
   sourceNode.start(startTime);
 
   const lowestRate = getPlaybackRate(Math.min(0, ...pitchCurve.map((point) => point.semitones)));
-  let endTime = startTime + sample.buffer.duration / lowestRate;
+  const naturalEndTime = startTime + sample.buffer.duration / lowestRate;
+  let releaseTime = Infinity;
+  const getEndTime = () => Math.min(naturalEndTime, releaseTime + RELEASE_DURATION_SEC);
 
   return {
     startTime,
 
-    hasEnded: (time) => time >= endTime,
+    hasEnded: (time) => time >= getEndTime(),
 
     bendPitch(semitones, time) {
       sourceNode.detune.setTargetAtTime(100 * semitones, time, BEND_TIME_CONSTANT_SEC);
     },
 
-    /** Fades the voice out from `time`, unless it ends before that fade would. */
+    /** Fades the voice out from `time`, unless an earlier fade is scheduled. */
     scheduleRelease(time) {
-      if (time + RELEASE_DURATION_SEC >= endTime) return;
-      endTime = time + RELEASE_DURATION_SEC;
+      if (time >= releaseTime) return;
+      releaseTime = time;
       gainNode.gain.cancelScheduledValues(time);
       gainNode.gain.setTargetAtTime(0, time, RELEASE_TIME_CONSTANT_SEC);
-      sourceNode.stop(endTime);
+      sourceNode.stop(getEndTime());
+    },
+
+    /** Cancels a fade that starts at or after `time`. */
+    cancelReleaseFrom(time) {
+      if (releaseTime < time || releaseTime === Infinity) return;
+      releaseTime = Infinity;
+      gainNode.gain.cancelScheduledValues(time);
+      sourceNode.stop(naturalEndTime);
     },
 
     disposeNodes() {
