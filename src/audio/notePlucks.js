@@ -5,9 +5,7 @@ const GRACE_LEAD_SEC = 0.07;
 const GRACE_GAIN = 0.7;
 const TREMOLO_RATE_HZ = 12;
 const SWEEP_GAIN = 0.5;
-const GRACE_SWEEP_STRING_COUNT = 4;
 const GRACE_SWEEP_STEP_SEC = 0.035;
-const MEASURED_SWEEP_STRING_COUNT = 6;
 const ARPEGGIO_STEP_SEC = 0.045;
 const HARMONIC_GAIN = 0.55;
 const VIBRATO_RATE_HZ = 5.5;
@@ -115,70 +113,56 @@ function expandSweep(stringMidiNotes, { fromIndex, toIndex, offsetSec, durationS
   });
 }
 
+/** Grace notes and the lower notes of a rolled chord sound before the beat. */
+function getLeadSec({ durationQuarters, techniqueIds, graceOffset, chordIndex, chordSize }) {
+  if (durationQuarters === 0) return GRACE_LEAD_SEC * (graceOffset || 1);
+  return techniqueIds.includes("pa-yin") ? ARPEGGIO_STEP_SEC * (chordSize - 1 - chordIndex) : 0;
+}
+
 /**
  * Expands one playback note into the plucks that sound it with its techniques.
  *
  * Each pluck is `{ offsetSec, stringIndex, midi, gain, pitchCurve }`. `offsetSec` counts from the
- * note's start, and is negative for ornaments that come before the beat. `leadCount` is the
- * note's distance from the beat in a run of grace notes or a rolled chord.
+ * note's start, and is negative for an ornament that comes before the beat.
  */
-export function expandNoteToPlucks(note, { key, secondsPerQuarter, leadCount = 0 }) {
+export function expandNoteToPlucks(note, { key, secondsPerQuarter }) {
   const stringMidiNotes = getStringMidiNotes(key);
-  const highestIndex = stringMidiNotes.length - 1;
   const hasTechnique = (techniqueId) => note.techniqueIds.includes(techniqueId);
+  const isGrace = note.durationQuarters === 0;
   const durationSec = note.durationQuarters * secondsPerQuarter;
   const stringIndex = findStringIndex(stringMidiNotes, note.stringMidi);
   const targetIndex = findStringIndex(stringMidiNotes, note.targetMidi ?? note.stringMidi);
-  const handGain = HAND_GAINS[note.hand] ?? 1;
-  const sweep = (options) => expandSweep(stringMidiNotes, { gain: handGain, ...options });
+  const handGain = HAND_GAINS[note.hand];
+  const sweep = { fromIndex: stringIndex, toIndex: targetIndex, gain: handGain };
 
-  if (hasTechnique("hua-zhi") && note.midi === null) {
-    const fromIndex = Math.min(highestIndex, targetIndex + MEASURED_SWEEP_STRING_COUNT);
-    return sweep({ fromIndex, toIndex: targetIndex, offsetSec: 0, durationSec });
+  // The note that a sweep leads into follows as a note of its own.
+  if (hasTechnique("hua-zhi")) {
+    const graceSweepSec = Math.abs(stringIndex - targetIndex) * GRACE_SWEEP_STEP_SEC;
+    const timing = isGrace
+      ? { offsetSec: GRACE_LEAD_SEC - getLeadSec(note) - graceSweepSec, durationSec: graceSweepSec }
+      : { offsetSec: 0, durationSec };
+    return expandSweep(stringMidiNotes, { ...sweep, ...timing });
   }
 
-  const isGrace = note.durationQuarters === 0;
   const pluck = {
-    offsetSec: isGrace ? -GRACE_LEAD_SEC * (leadCount + 1) : 0 - ARPEGGIO_STEP_SEC * leadCount,
+    offsetSec: 0 - getLeadSec(note),
     stringIndex,
     midi: note.midi,
     gain: handGain * (isGrace ? GRACE_GAIN : 1) * (hasTechnique("fan-yin") ? HARMONIC_GAIN : 1),
     pitchCurve: getPitchCurve(note, durationSec),
   };
-  const plucks = hasTechnique("yao-zhi") && !isGrace ? expandTremolo(pluck, durationSec) : [pluck];
-
-  if (hasTechnique("hua-zhi")) {
-    const fromIndex = Math.min(highestIndex, stringIndex + GRACE_SWEEP_STRING_COUNT);
-    const sweepSec = (fromIndex - stringIndex) * GRACE_SWEEP_STEP_SEC;
-    const offsetSec = pluck.offsetSec - sweepSec;
-    plucks.unshift(...sweep({ fromIndex, toIndex: stringIndex, offsetSec, durationSec: sweepSec }));
-  }
   if (hasTechnique("gua-zou")) {
-    const run = sweep({ fromIndex: stringIndex, toIndex: targetIndex, offsetSec: 0, durationSec });
-    plucks.push(...run.slice(1));
+    const run = expandSweep(stringMidiNotes, { ...sweep, offsetSec: 0, durationSec });
+    return [pluck, ...run.slice(1)];
   }
-  return plucks;
-}
-
-/** Returns how many notes of the same grace run or rolled chord sound after `note`. */
-function getLeadCount(note, notes) {
-  if (note.durationQuarters > 0 && !note.techniqueIds.includes("pa-yin")) return 0;
-  const siblings = notes.filter(
-    (other) => other.startQuarters === note.startQuarters && other.hand === note.hand,
-  );
-  if (note.durationQuarters === 0) {
-    const graces = siblings.filter((other) => other.durationQuarters === 0);
-    return graces.length - 1 - graces.indexOf(note);
-  }
-  return siblings.filter((other) => other.durationQuarters > 0 && other.midi > note.midi).length;
+  return hasTechnique("yao-zhi") && !isGrace ? expandTremolo(pluck, durationSec) : [pluck];
 }
 
 /** Expands `notes` into plucks whose `offsetSec` counts from `originQuarters`. */
 export function expandNotesToPlucks(notes, { key, secondsPerQuarter, originQuarters = 0 }) {
   return notes.flatMap((note) => {
     const noteOffsetSec = (note.startQuarters - originQuarters) * secondsPerQuarter;
-    const leadCount = getLeadCount(note, notes);
-    return expandNoteToPlucks(note, { key, secondsPerQuarter, leadCount }).map((pluck) => ({
+    return expandNoteToPlucks(note, { key, secondsPerQuarter }).map((pluck) => ({
       ...pluck,
       offsetSec: noteOffsetSec + pluck.offsetSec,
     }));

@@ -1,0 +1,115 @@
+import { AudioManager, PlaybackNotificationManager } from "react-native-audio-api";
+
+import { createAudioService } from "./audio.js";
+
+const mockListeners = {};
+
+jest.mock("react-native-audio-api", () => {
+  const addListener = (eventName, listener) => (mockListeners[eventName] = listener);
+  return {
+    AudioContext: class {
+      state = "suspended";
+      resume = async () => void (this.state = "running");
+      suspend = async () => void (this.state = "suspended");
+    },
+    AudioManager: {
+      setAudioSessionOptions: jest.fn(),
+      setAudioSessionActivity: jest.fn(),
+      observeAudioInterruptions: jest.fn(),
+      addSystemEventListener: addListener,
+    },
+    PlaybackNotificationManager: {
+      show: jest.fn(),
+      hide: jest.fn(),
+      enableControl: jest.fn(),
+      isActive: async () => true,
+      addEventListener: addListener,
+    },
+  };
+});
+
+const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
+
+async function claimSession(audio, options) {
+  const onRevoked = jest.fn();
+  const claim = audio.claimSession({ onRevoked, ...options });
+  return { ...claim, onRevoked, isActive: await claim.ready };
+}
+
+beforeEach(() => jest.resetAllMocks());
+
+test("plays in the background under a notification with a stop control", async () => {
+  const audio = createAudioService();
+
+  await claimSession(audio, { notificationTitle: "Metronome" });
+
+  expect(audio.getAudioContext().state).toBe("running");
+  expect(AudioManager.setAudioSessionOptions.mock.lastCall[0].iosCategory).toBe("playback");
+  expect(PlaybackNotificationManager.show.mock.lastCall[0].title).toBe("Metronome");
+  expect(PlaybackNotificationManager.enableControl).toHaveBeenCalledWith("stop", true);
+});
+
+test("gives up the session and the notification with the last claim", async () => {
+  const audio = createAudioService();
+  const claim = await claimSession(audio, { notificationTitle: "Metronome" });
+
+  claim.release();
+  await flushPromises();
+
+  expect(audio.getAudioContext().state).toBe("suspended");
+  expect(PlaybackNotificationManager.hide).toHaveBeenCalled();
+  expect(AudioManager.setAudioSessionActivity).toHaveBeenLastCalledWith(false);
+});
+
+test.each([
+  ["interruption", { type: "began" }, [["interrupted"]]],
+  ["interruption", { type: "ended" }, []],
+  ["routeChange", { reason: "OldDeviceUnavailable" }, [["disconnected"]]],
+  ["routeChange", { reason: "NewDeviceAvailable" }, []],
+  ["playbackNotificationStop", {}, [["stopped"]]],
+  ["playbackNotificationPause", {}, [["stopped"]]],
+])("on %s %j calls onRevoked with %j", async (eventName, event, expectedCalls) => {
+  const claim = await claimSession(createAudioService(), { notificationTitle: "Metronome" });
+
+  mockListeners[eventName](event);
+
+  expect(claim.onRevoked.mock.calls).toEqual(expectedCalls);
+});
+
+test("activates the session again after an interruption", async () => {
+  const audio = createAudioService();
+  await claimSession(audio);
+  mockListeners.interruption({ type: "began" });
+
+  await claimSession(audio);
+
+  expect(AudioManager.setAudioSessionActivity.mock.calls).toEqual([[true], [true]]);
+});
+
+test("revokes a claim when the session cannot be activated", async () => {
+  AudioManager.setAudioSessionActivity.mockRejectedValueOnce(new Error("insufficient priority"));
+
+  const claim = await claimSession(createAudioService());
+
+  expect(claim.isActive).toBe(false);
+  expect(claim.onRevoked).toHaveBeenCalledWith("unavailable");
+});
+
+test.each([
+  ["a second player replaces the first", {}, {}, [["replaced"]]],
+  ["a shared claim mixes with a player", {}, { isShared: true }, []],
+  [
+    "measurement replaces a shared claim",
+    { isShared: true },
+    { mode: "measurement" },
+    [["replaced"]],
+  ],
+])("%s", async (_name, firstOptions, secondOptions, expectedCalls) => {
+  const audio = createAudioService();
+  const first = await claimSession(audio, firstOptions);
+
+  const second = await claimSession(audio, secondOptions);
+
+  expect(first.onRevoked.mock.calls).toEqual(expectedCalls);
+  expect(second.isActive).toBe(true);
+});
