@@ -22,10 +22,9 @@ export function createAudioSession({ applyState }) {
     const state = getRequiredState();
     const stateKey = JSON.stringify(state);
     if (stateKey === appliedStateKey) return;
-    appliedStateKey = null;
+    appliedStateKey = stateKey;
     try {
       await applyState(state);
-      appliedStateKey = stateKey;
     } catch {
       // Activation fails during a phone call. A failed deactivation has no claim to revoke.
       if (state) revokeClaims("unavailable");
@@ -41,6 +40,8 @@ export function createAudioSession({ applyState }) {
   function revokeClaims(reason, shouldRevoke = () => true) {
     const revokedClaims = claims.filter(shouldRevoke);
     claims = claims.filter((claim) => !revokedClaims.includes(claim));
+    // The platform may have changed the session, so even an equal state is applied again.
+    if (revokedClaims.length > 0) appliedStateKey = null;
     revokedClaims.forEach((claim) => claim.onRevoked(reason));
     queueUpdate();
   }

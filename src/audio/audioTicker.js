@@ -1,3 +1,5 @@
+import { disposeSourceAfter } from "./sourceDisposal.js";
+
 export const TICK_INTERVAL_SEC = 0.2;
 
 /**
@@ -24,6 +26,6 @@ export function startAudioTicker(audioContext, onTick) {
     clearInterval(timerId);
     source.onLoopEnded = null;
     source.stop();
-    source.disconnect();
+    disposeSourceAfter(audioContext, audioContext.currentTime, source);
   };
 }

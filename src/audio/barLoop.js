@@ -1,8 +1,9 @@
 import { getClickLevel, getClickSamples } from "./clickSounds.js";
+import { disposeSourceAfter } from "./sourceDisposal.js";
 
 /**
  * Renders one bar of clicks and loops it on the audio thread. The click at `clickIndex`, which
- * counts subdivisions from the bar line, sounds at `startTime`. Returns the started source.
+ * counts subdivisions from the bar line, sounds at `startTime`.
  */
 export function startBarLoop(audioContext, { settings, clickIndex, startTime }) {
   const { sampleRate } = audioContext;
@@ -25,7 +26,22 @@ export function startBarLoop(audioContext, { settings, clickIndex, startTime }) 
   source.loopEnd = (frameCount + 1) / sampleRate;
   // The rate cancels the rounding of the bar to whole frames.
   source.playbackRate.value = frameCount / exactFrameCount;
-  source.connect(audioContext.destination);
+  const gainNode = audioContext.createGain();
+  source.connect(gainNode);
+  gainNode.connect(audioContext.destination);
   source.start(startTime, getClickFrame(clickIndex % clickCount) / sampleRate);
-  return source;
+
+  let isStopScheduled = false;
+  return {
+    /** Silences the loop from `time`, and leaves `stopAt` free to end it earlier. */
+    muteFrom: (time) => gainNode.gain.setValueAtTime(0, time),
+
+    /** Ends the loop at `time` and frees it. Later calls do nothing. */
+    stopAt(time) {
+      if (isStopScheduled) return;
+      isStopScheduled = true;
+      source.stop(time);
+      disposeSourceAfter(audioContext, Math.max(time, startTime), source, [gainNode]);
+    },
+  };
 }

@@ -1,5 +1,6 @@
 import { CLICK_LOOKAHEAD_SEC } from "./beatSchedule.js";
 import { CLICK_DURATION_SEC, getClickSamples } from "./clickSounds.js";
+import { disposeSourceAfter } from "./sourceDisposal.js";
 
 /** It exceeds a 1 s stall, and is short because each scheduled pluck holds a copy of its sample. */
 export const PLUCK_LOOKAHEAD_SEC = 1.5;
@@ -39,9 +40,10 @@ export function createEventQueue({ audioContext, getSampler }) {
     event.source.start(event.time);
   }
 
-  function releaseSource({ source }) {
-    source?.stop();
-    source?.disconnect();
+  function releaseSource({ source, time }) {
+    if (!source) return;
+    source.stop();
+    disposeSourceAfter(audioContext, time, source);
   }
 
   function removeEvents(shouldRemove) {

@@ -38,30 +38,28 @@ export function createMetronome({ audioContext, onTempoChange, startTicker = sta
       completedBarCount,
       beatsPerSecond: settings.bpm / 60,
       isStepUnreported: isTrainerStep,
-      source: null,
+      loop: null,
     };
     if (!settings.isMuted) {
       // Starting at a click's onset, not at startBeat, avoids replaying the tail of the last one.
       const clickIndex = Math.ceil(startBeat * settings.subdivision);
       const clickTime = getTimeAtBeat(segment, clickIndex / settings.subdivision);
-      segment.source = startBarLoop(audioContext, { settings, clickIndex, startTime: clickTime });
+      segment.loop = startBarLoop(audioContext, { settings, clickIndex, startTime: clickTime });
     }
     segments.push(segment);
   }
 
-  function releaseSource(segment) {
-    segment.source?.stop();
-    segment.source?.disconnect();
-    segment.source = null;
+  function stopLoop(segment) {
+    segment.loop?.stopAt(audioContext.currentTime);
   }
 
   function removeSegmentsFrom(index) {
-    segments.splice(index).forEach(releaseSource);
+    segments.splice(index).forEach(stopLoop);
   }
 
   function removeFinishedSegments() {
     const { currentTime } = audioContext;
-    segments.slice(0, segments.indexOf(findSegment(currentTime))).forEach(releaseSource);
+    segments.slice(0, segments.indexOf(findSegment(currentTime))).forEach(stopLoop);
     segments.splice(0, segments.indexOf(findSegment(currentTime - HISTORY_SEC)));
   }
 
@@ -96,7 +94,7 @@ export function createMetronome({ audioContext, onTempoChange, startTicker = sta
     const startTime = getTimeAtBeat(segment, barCount * beatsPerBar);
     if (startTime > audioContext.currentTime + CLICK_LOOKAHEAD_SEC) return false;
 
-    segment.source?.stop(startTime - ONSET_MARGIN_SEC);
+    segment.loop?.muteFrom(startTime - ONSET_MARGIN_SEC);
     const settings = { ...segment.settings, bpm: nextBpm };
     appendSegment({ settings, startTime, startBeat: 0, completedBarCount: 0, isTrainerStep: true });
     return true;
@@ -151,7 +149,7 @@ export function createMetronome({ audioContext, onTempoChange, startTicker = sta
       previous.settings.speedTrainer && settings.bpm === previous.settings.bpm;
 
     removeSegmentsFrom(segments.indexOf(previous) + 1);
-    previous.source?.stop(startTime);
+    previous.loop?.stopAt(startTime);
     appendSegment({
       settings,
       startTime,

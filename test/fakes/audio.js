@@ -88,10 +88,10 @@ export function createFakeAudio() {
     /** Simulates a system event: "interrupted", "disconnected" or "stopped". */
     revokeClaims,
     getSessionState: () => sessionState,
-    /** Returns the started sources that are still connected and have no stop time. */
+    /** Returns the started sources that have no stop time. */
     getActiveSources: () =>
       audioContext.sources.filter(
-        (source) => source.isConnected && source.startTime !== null && source.stopTime === null,
+        (source) => source.startTime !== null && source.stopTime === null,
       ),
   };
 }
