@@ -4,11 +4,11 @@ const DISPOSAL_DELAY_SEC = 0.1;
 const pendingByContext = new WeakMap();
 
 /**
- * Disconnects `source` and `otherNodes`, and frees the source's copy of its buffer, in the first
- * call that follows `endTime`: the later of the source's start and stop times.
+ * Disconnects `source` and `otherNodes` in the first call that follows `endTime`: the later of the
+ * source's start and stop times.
  *
  * react-native-audio-api frees a source only after the audio thread has seen it finish, so one that
- * is disconnected or emptied in the same turn as `stop()` is never freed.
+ * is disconnected in the same turn as `stop()` is never freed.
  */
 export function disposeSourceAfter(audioContext, endTime, source, otherNodes = []) {
   const { currentTime } = audioContext;
@@ -18,7 +18,6 @@ export function disposeSourceAfter(audioContext, endTime, source, otherNodes = [
       pending.push(entry);
     } else {
       [entry.source, ...entry.otherNodes].forEach((node) => node.disconnect());
-      entry.source.buffer = null;
     }
   }
   pendingByContext.set(audioContext, pending);
