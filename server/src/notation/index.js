@@ -1,5 +1,8 @@
 export { parseAbc } from "./abc/parseAbc.js";
+export { engraveScore } from "./engraveScore.js";
 export { NotationError } from "./notationError.js";
 export { listPlaybackNotes, listTechniqueIds } from "./playback.js";
+export { renderCover } from "./renderCover.js";
+export { renderTechniqueSample } from "./renderTechniqueSample.js";
 export { TECHNIQUE_IDS } from "./techniques.js";
 export { ENGRAVER_VERSION } from "./version.js";

@@ -1,11 +1,11 @@
 import { getBeatQuarters, getMetreTicks } from "./score/metres.js";
 import { HAND_NAMES, isRest, sumTicks, TICKS_PER_QUARTER } from "./score/model.js";
 import { listPerformedEvents } from "./score/performance.js";
-import { SLIDE_TECHNIQUE_IDS, TECHNIQUE_IDS } from "./techniques.js";
+import { PITCH_TECHNIQUE_IDS, SLIDE_TECHNIQUE_IDS, TECHNIQUE_IDS } from "./techniques.js";
 import { findStringMidi, getNextScaleMidi, getStringMidiNotes } from "./tunings.js";
 
 const SWEEP_STRING_COUNT = 5;
-const TOP_NOTE_TECHNIQUE_IDS = [...SLIDE_TECHNIQUE_IDS, "yao-zhi", "gua-zou"];
+const TOP_NOTE_TECHNIQUE_IDS = [...SLIDE_TECHNIQUE_IDS, "an-yin", "yao-zhi", "gua-zou"];
 
 function toQuarters(ticks) {
   return ticks / TICKS_PER_QUARTER;
@@ -52,8 +52,15 @@ function applyTechniques(key, note, { event, nextEvent, isTopNote }) {
     if (!isApplicable || note.techniqueIds.includes(id)) continue;
     note.techniqueIds.push(id);
     if (id === "fan-yin") note.midi += 12;
+    if (
+      id === "an-yin" &&
+      !event.techniqueIds.some((other) => PITCH_TECHNIQUE_IDS.includes(other))
+    ) {
+      // A marked an-yin on an open string's pitch is pressed up from the string below.
+      note.stringMidi = findStringMidi(key, note.midi - 1) ?? note.stringMidi;
+    }
     if (id === "gua-zou") note.targetMidi = getTopMidi(nextEvent);
-    if (SLIDE_TECHNIQUE_IDS.includes(id)) note.targetMidi = getNextScaleMidi(key, note.stringMidi);
+    if (SLIDE_TECHNIQUE_IDS.includes(id)) note.targetMidi = getNextScaleMidi(key, note.midi);
   }
 }
 

@@ -25,6 +25,8 @@ const CHINESE_NAMES = {
 export const TECHNIQUE_IDS = Object.keys(CHINESE_NAMES);
 export const CHORD_TECHNIQUE_IDS = ["xiao-cuo", "da-cuo", "pa-yin"];
 export const SLIDE_TECHNIQUE_IDS = ["shang-hua-yin", "xia-hua-yin", "hui-hua-yin"];
+/** Each of these changes the pitch that a note sounds, so a note takes at most one. */
+export const PITCH_TECHNIQUE_IDS = [...SLIDE_TECHNIQUE_IDS, "gua-zou", "fan-yin"];
 
 /** Returns the id that `text` spells, as an id or a Chinese name, or undefined. */
 export function findTechniqueId(text) {

@@ -1,4 +1,4 @@
-import { CHORD_TECHNIQUE_IDS, SLIDE_TECHNIQUE_IDS } from "../techniques.js";
+import { CHORD_TECHNIQUE_IDS, PITCH_TECHNIQUE_IDS } from "../techniques.js";
 import { findStringMidi, getStringMidiNotes } from "../tunings.js";
 import { getWrittenTicks, isRest, SHORTEST_NOTE_TICKS, sumTicks } from "./model.js";
 import { hasPitch, listPerformedEvents } from "./performance.js";
@@ -34,9 +34,7 @@ function* listTechniqueProblems(event, key) {
     if (isRest(event) && id !== "hua-zhi") yield `${id} is on a rest`;
     if (pitches.length === 1 && CHORD_TECHNIQUE_IDS.includes(id)) yield `${id} needs a chord`;
   }
-  const exclusiveIds = techniqueIds.filter(
-    (id) => SLIDE_TECHNIQUE_IDS.includes(id) || id === "gua-zou" || id === "fan-yin",
-  );
+  const exclusiveIds = techniqueIds.filter((id) => PITCH_TECHNIQUE_IDS.includes(id));
   if (exclusiveIds.length > 1) yield `${exclusiveIds.join(" and ")} cannot be on the same note`;
   const pressedPitch = pitches.find(({ midi }) => findStringMidi(key, midi) !== midi);
   if (techniqueIds.includes("fan-yin") && pressedPitch) {
