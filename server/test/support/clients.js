@@ -1,5 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { hashToken } from "../../src/modules/auth/accessTokens.js";
+import { insertGrant, insertTokens } from "../../src/modules/auth/grants.js";
+import { hashPassword } from "../../src/modules/auth/passwords.js";
+
+export const TEST_PASSWORD = "correct horse battery";
+
+const TOKEN_ISSUE_DATE = new Date("2100-01-01");
+const passwordHash = await hashPassword(TEST_PASSWORD);
 
 /** Returns `get`, `post`, `put`, `patch` and `delete` functions that take `(url, payload)`. */
 export function createClient(app, headers = {}) {
@@ -12,25 +18,23 @@ export function createClient(app, headers = {}) {
   );
 }
 
-/** Inserts a user with an access token that never expires, and returns a client for that user. */
+/** Inserts a user with tokens that outlast any test clock, and returns a client for that user. */
 export async function createUserClient(
   app,
   { role = "learner", birthYear = 1990, displayName = "Test User" } = {},
 ) {
   const email = `${randomUUID()}@example.com`;
-  const accessToken = randomUUID();
+  const tokens = { accessToken: randomUUID(), refreshToken: randomUUID() };
   const { rows } = await app.pool.query(
-    `INSERT INTO users (email, display_name, birth_year, role) VALUES ($1, $2, $3, $4)
-     RETURNING id, auth_subject`,
-    [email, displayName, birthYear, role],
+    `INSERT INTO users (email, password_hash, display_name, birth_year, role)
+     VALUES ($1, $2, $3, $4, $5) RETURNING id, auth_subject`,
+    [email, passwordHash, displayName, birthYear, role],
   );
-  await app.pool.query(
-    "INSERT INTO access_tokens (token_hash, auth_subject, expires_at) VALUES ($1, $2, '2100-01-01')",
-    [hashToken(accessToken), rows[0].auth_subject],
-  );
+  const grantId = await insertGrant(app.pool, rows[0].auth_subject, TOKEN_ISSUE_DATE);
+  await insertTokens(app.pool, { ...tokens, grantId }, TOKEN_ISSUE_DATE);
   return {
-    ...createClient(app, { authorization: `Bearer ${accessToken}` }),
+    ...createClient(app, { authorization: `Bearer ${tokens.accessToken}` }),
+    ...tokens,
     user: { id: rows[0].id, email, displayName, birthYear, role },
-    accessToken,
   };
 }
