@@ -2,7 +2,6 @@
 // noise or the next pluck. `notchesHz` are other strings that ring underneath.
 export const RECORDINGS = {
   D2: { measuredHz: 72.71, cleanDurationSec: 2.7, notchesHz: [173, 259] },
-  F2: { measuredHz: 86.65, cleanDurationSec: 2.7 },
   G2: { measuredHz: 97.88, cleanDurationSec: 2.6 },
   A2: { measuredHz: 110.08, cleanDurationSec: 1.8 },
   C3: { measuredHz: 130.21, cleanDurationSec: 1.6 },
@@ -18,10 +17,10 @@ export const RECORDINGS = {
   D5: { measuredHz: 587.16, cleanDurationSec: 1.4 },
 };
 
-// The three samples above D5 have no recording of their own.
+// The three samples above D5 have no recording of their own. The F2 recording is left out: it has
+// a knock, and its partials disagree about the pitch by 40 cents.
 export const SAMPLES = [
   { midi: 38, recordingName: "D2" },
-  { midi: 41, recordingName: "F2" },
   { midi: 43, recordingName: "G2" },
   { midi: 45, recordingName: "A2" },
   { midi: 48, recordingName: "C3" },

@@ -9,7 +9,6 @@ import sampleD3 from "../../assets/samples/D3.wav";
 import sampleD4 from "../../assets/samples/D4.wav";
 import sampleD5 from "../../assets/samples/D5.wav";
 import sampleD6 from "../../assets/samples/D6.wav";
-import sampleF2 from "../../assets/samples/F2.wav";
 import sampleF3 from "../../assets/samples/F3.wav";
 import sampleF4 from "../../assets/samples/F4.wav";
 import sampleG2 from "../../assets/samples/G2.wav";
@@ -20,7 +19,6 @@ import sampleG5 from "../../assets/samples/G5.wav";
 /** The bundled plucks, each tuned to its MIDI note at A4 = 440 Hz. */
 export const SAMPLE_ASSETS = [
   { midi: 38, assetModule: sampleD2 },
-  { midi: 41, assetModule: sampleF2 },
   { midi: 43, assetModule: sampleG2 },
   { midi: 45, assetModule: sampleA2 },
   { midi: 48, assetModule: sampleC3 },

@@ -1,0 +1,58 @@
+export const TYPICAL_INHARMONICITY = 9e-5;
+
+// Errors are standard deviations of the natural logarithm of a frequency.
+const CENT = Math.LN2 / 1200;
+const INHARMONICITY_ERROR = 1e-4;
+// The soundboard pulls each partial of a real string off the ideal series.
+const MODEL_ERROR = 2 * CENT;
+// A peak's frequency error, as a fraction of the resolution, at a prominence of 1.
+const NOISE_ERROR_RATIO = 1.2;
+const OUTLIER_RESIDUAL = 6 * CENT;
+const REWEIGHTING_COUNT = 2;
+
+/** Fits `y = intercept + slope * x` by weighted least squares, with a prior on the slope. */
+function fitLine(points) {
+  let weightSum = 0;
+  let xSum = 0;
+  let ySum = 0;
+  let xxSum = 1 / INHARMONICITY_ERROR ** 2;
+  let xySum = TYPICAL_INHARMONICITY * xxSum;
+  for (const { x, y, weight } of points) {
+    weightSum += weight;
+    xSum += weight * x;
+    ySum += weight * y;
+    xxSum += weight * x * x;
+    xySum += weight * x * y;
+  }
+  const slope = (weightSum * xySum - xSum * ySum) / (weightSum * xxSum - xSum * xSum);
+  return { slope, intercept: (ySum - slope * xSum) / weightSum };
+}
+
+/**
+ * Returns the first partial's frequency f1 in Hz, from the stiff-string model
+ * `log(fn / n) = log(f1) + B * (n^2 - 1) / 2`, where B is the inharmonicity.
+ */
+export function fitFundamental(partials, resolutionHz) {
+  const points = partials.map(({ number, peak }) => {
+    const noiseError =
+      (NOISE_ERROR_RATIO * resolutionHz) / (peak.frequencyHz * Math.sqrt(peak.prominence));
+    const variance = MODEL_ERROR ** 2 + noiseError ** 2;
+    return {
+      x: (number * number - 1) / 2,
+      y: Math.log(peak.frequencyHz / number),
+      weight: peak.novelty ** 2 / variance,
+    };
+  });
+
+  let line = fitLine(points);
+  for (let iteration = 0; iteration < REWEIGHTING_COUNT; iteration += 1) {
+    const { slope, intercept } = line;
+    line = fitLine(
+      points.map(({ x, y, weight }) => {
+        const residual = y - intercept - slope * x;
+        return { x, y, weight: weight / (1 + (residual / OUTLIER_RESIDUAL) ** 2) };
+      }),
+    );
+  }
+  return Math.exp(line.intercept);
+}
