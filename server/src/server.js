@@ -4,8 +4,11 @@ import { exitWithError } from "./cli/runCommand.js";
 import { systemClock } from "./clock.js";
 import { readConfig } from "./config.js";
 import { createPool } from "./database/pool.js";
+import { startJobWorker } from "./jobs/jobWorker.js";
 import { createSmtpMailer } from "./mailer.js";
+import { createStripeProcessor } from "./modules/payments/stripeProcessor.js";
 
+const STRIPE_API_URL = "https://api.stripe.com";
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 async function startServer() {
@@ -15,12 +18,14 @@ async function startServer() {
     config,
     pool,
     clock: systemClock,
+    paymentProcessor: createStripeProcessor({ ...config, apiUrl: STRIPE_API_URL }),
     mailer: createSmtpMailer(config),
   });
+  const stopJobWorker = await startJobWorker(app);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ signal, err }) => {
     app.log[err ? "error" : "info"]({ signal, err }, "shutting down");
-    await app.close();
+    await Promise.all([app.close(), stopJobWorker()]);
     await pool.end();
   });
   await app.listen({ host: config.host, port: config.port });

@@ -1,11 +1,15 @@
 import { fileURLToPath } from "node:url";
 import { runner } from "node-pg-migrate";
+import { installJobQueues } from "../jobs/jobQueue.js";
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
 
 const SILENT_LOGGER = { debug() {}, info() {}, warn() {}, error() {} };
 
-/** Applies the pending migrations in one transaction and returns their names. */
+/**
+ * Applies the pending migrations in one transaction, installs the job queues, and returns the
+ * migrations' names.
+ */
 export async function migrateDatabase(pool) {
   const client = await pool.connect();
   try {
@@ -18,6 +22,7 @@ export async function migrateDatabase(pool) {
       advisoryLockMode: "wait",
       logger: SILENT_LOGGER,
     });
+    await installJobQueues(client);
     return migrations.map((migration) => migration.name);
   } finally {
     client.release();

@@ -1,0 +1,55 @@
+import PgBoss from "pg-boss";
+
+export const QUEUES = {
+  expireHold: "expire-hold",
+  reconcilePayment: "reconcile-payment",
+  settleRefund: "settle-refund",
+  recordRefundFailure: "record-refund-failure",
+  sendMail: "send-mail",
+};
+
+// pg-boss doubles the delay after each failure: 12 retries span 11 to 23 hours.
+const DEFAULT_JOB_OPTIONS = {
+  retryLimit: 12,
+  retryDelay: 10,
+  retryBackoff: true,
+  expireInSeconds: 120,
+};
+const JOB_OPTIONS_BY_QUEUE = {
+  // 18 retries span 15 to 30 days, because only this job finds a charge whose webhook was lost.
+  [QUEUES.reconcilePayment]: { retryLimit: 18, retentionDays: 45 },
+  [QUEUES.settleRefund]: { deadLetter: QUEUES.recordRefundFailure },
+};
+
+function adaptClient(client) {
+  return { executeSql: (text, values) => client.query(text, values) };
+}
+
+function createBoss(pool, options) {
+  return new PgBoss({ db: adaptClient(pool), schedule: false, ...options });
+}
+
+/** Creates or upgrades pg-boss's schema and creates the missing queues. */
+export async function installJobQueues(pool) {
+  const boss = createBoss(pool, { migrate: true, supervise: false });
+  await boss.start();
+  for (const queueName of Object.values(QUEUES)) await boss.createQueue(queueName);
+  await boss.stop({ graceful: false });
+}
+
+export function createJobQueue(pool) {
+  const boss = createBoss(pool, { migrate: false, maintenanceIntervalSeconds: 60 });
+  return {
+    boss,
+    /** Inserts the job through `client`, so it commits or rolls back with that transaction. */
+    async enqueueJob(client, queueName, data, { delayMs = 0 } = {}) {
+      const jobId = await boss.send(queueName, data, {
+        ...DEFAULT_JOB_OPTIONS,
+        ...JOB_OPTIONS_BY_QUEUE[queueName],
+        startAfter: Math.ceil(delayMs / 1000),
+        db: adaptClient(client),
+      });
+      if (!jobId) throw new Error(`Queue ${queueName} does not exist: run "npm run migrate"`);
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { getCurrency } from "../payments/currencies.js";
+import {
+  getCancellationDeadline,
+  getJoinWindow,
+  isRoomOpen,
+  LESSON_DURATION_MIN,
+} from "./rules.js";
+
+/** Adds the derived fields. The Booking response schema omits the row's private columns. */
+export function createBookingView(app, booking) {
+  const now = app.clock.getNow();
+  const roomUrl = `${app.config.lessonRoomBaseUrl}/${booking.roomToken}`;
+  return {
+    ...booking,
+    ...getJoinWindow(booking),
+    teacherName: booking.teacherName ?? "Former teacher",
+    learnerName: booking.learnerName ?? "Former learner",
+    durationMin: LESSON_DURATION_MIN,
+    currencyDigits: getCurrency(booking.currency).digits,
+    paymentStatus: booking.paymentStatus ?? "not_started",
+    refundStatus: booking.refundStatus === "due" ? "pending" : booking.refundStatus,
+    cancellationDeadlineAt: getCancellationDeadline(booking),
+    roomUrl: isRoomOpen(booking, now) ? roomUrl : null,
+    serverTime: now,
+  };
+}
