@@ -75,7 +75,7 @@ export function createSampler({ audioContext, samples }) {
     const now = audioContext.currentTime;
     const string = strings[stringIndex];
     string.bendSemitones = semitones;
-    disposeVoices(string, (voice) => voice.hasEnded(now));
+    disposeEndedVoices(now);
     string.voices.forEach((voice) => voice.bendPitch(semitones, now));
   }
 
@@ -92,8 +92,8 @@ export function createSampler({ audioContext, samples }) {
   function stopAll() {
     const now = audioContext.currentTime;
     for (const string of strings) {
-      disposeVoices(string, (voice) => voice.hasEnded(now) || voice.startTime >= now);
       string.voices.forEach((voice) => voice.scheduleRelease(now));
+      disposeVoices(string, () => true);
       string.bendSemitones = 0;
     }
   }

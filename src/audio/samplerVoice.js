@@ -1,3 +1,5 @@
+import { disposeSourceAfter } from "./sourceDisposal.js";
+
 const RELEASE_TIME_CONSTANT_SEC = 0.008;
 // Eight time constants: the level is 69 dB down when the source stops.
 const RELEASE_DURATION_SEC = 8 * RELEASE_TIME_CONSTANT_SEC;
@@ -47,23 +49,21 @@ export function startVoice({ audioContext, outputNode, sample, pluck, bendSemito
       releaseTime = time;
       gainNode.gain.cancelScheduledValues(time);
       gainNode.gain.setTargetAtTime(0, time, RELEASE_TIME_CONSTANT_SEC);
-      sourceNode.stop(getEndTime());
     },
 
     /** Cancels a fade that starts at or after `time`. */
     cancelReleaseFrom(time) {
-      if (releaseTime < time || releaseTime === Infinity) return;
+      if (releaseTime < time) return;
       releaseTime = Infinity;
       gainNode.gain.cancelScheduledValues(time);
-      sourceNode.stop(naturalEndTime);
     },
 
+    /** Stops a voice that has not started, or lets one that has finish its fade. Call it once. */
     disposeNodes() {
-      sourceNode.stop();
-      sourceNode.disconnect();
-      gainNode.disconnect();
-      // react-native-audio-api copies the PCM data per source; this frees the copy immediately.
-      sourceNode.buffer = null;
+      const { currentTime } = audioContext;
+      const stopTime = startTime >= currentTime ? currentTime : Math.max(currentTime, getEndTime());
+      sourceNode.stop(stopTime);
+      disposeSourceAfter(audioContext, Math.max(startTime, stopTime), sourceNode, [gainNode]);
     },
   };
 }

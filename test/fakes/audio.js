@@ -58,6 +58,7 @@ export function createFakeAudioContext() {
     },
     createBuffer: createFakeBuffer,
     createGain: () => createFakeNode({ gain: createFakeParam(1) }),
+    createWaveShaper: () => createFakeNode(),
     createBufferSource() {
       const source = createFakeNode({
         playbackRate: createFakeParam(1),
