@@ -1,0 +1,17 @@
+import axe from "axe-core";
+
+const AXE_OPTIONS = {
+  runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"],
+  iframes: false,
+  // Keyboard focus on scroll views is a browser concern: phones scroll them by gesture.
+  rules: { "scrollable-region-focusable": { enabled: false } },
+};
+
+/** Scans the current screen, and returns one line for each violation of WCAG 2.1 AA. */
+export async function findAccessibilityViolations(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate((options) => globalThis.axe.run(options), AXE_OPTIONS);
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, "").slice(0, 160)}`),
+  );
+}

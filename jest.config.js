@@ -1,0 +1,43 @@
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "immer",
+  "react-redux",
+  "@reduxjs",
+  "@shopify/flash-list",
+];
+
+function createProject(platform, overrides) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src", "<rootDir>/test"],
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^@assets/(.*)$": "<rootDir>/assets/$1",
+      "^@test/(.*)$": "<rootDir>/test/$1",
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
+      "/node_modules/react-native-reanimated/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+    ...overrides,
+  };
+}
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    createProject("ios"),
+    // Only screens, components, hooks and adapters can differ between the platforms.
+    createProject("android", {
+      testMatch: ["<rootDir>/src/{screens,components,hooks,services}/**/*.test.js"],
+    }),
+  ],
+};

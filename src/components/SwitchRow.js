@@ -1,0 +1,42 @@
+import { Pressable, StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
+import { colors, MIN_TOUCH_SIZE, radii, spacing, springs } from "@/theme";
+import { Text } from "./Text";
+
+const THUMB_TRAVEL = 22;
+
+/** A label and a switch. The whole row is the touch target. */
+export function SwitchRow({ label, description, value, onChange }) {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withSpring(value ? THUMB_TRAVEL : 0, springs.release) }],
+  }));
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <Text variant="bodyBold">{label}</Text>
+        {description && (
+          <Text variant="caption" color={colors.textSecondary}>
+            {description}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  text: { flex: 1 },
+  track: { width: 52, padding: 3, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
+  trackOn: { backgroundColor: colors.primary.fill },
+  thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.surface },
+});

@@ -1,0 +1,13 @@
+import { useEffect, useState } from "react";
+
+/** Returns `value` once it has been unchanged for `delayMs`. */
+export function useDebouncedValue(value, delayMs, initialValue = value) {
+  const [debouncedValue, setDebouncedValue] = useState(initialValue);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timeoutId);
+  }, [value, delayMs]);
+
+  return debouncedValue;
+}

@@ -1,0 +1,5 @@
+import { createSecureStorageService } from "./secureStorage";
+
+export function createAccountServices() {
+  return { secureStorage: createSecureStorageService() };
+}

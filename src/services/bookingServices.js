@@ -1,0 +1,5 @@
+import { WebView } from "react-native-webview";
+
+export function createBookingServices() {
+  return { WebView };
+}

@@ -1,0 +1,5 @@
+import { openURL } from "expo-linking";
+
+export function createLinkingService() {
+  return { openUrl: (url) => openURL(url) };
+}

@@ -1,0 +1,2 @@
+export const loadSavedScores = () => async () => {};
+export const startSavedScoreRefresh = () => () => () => {};

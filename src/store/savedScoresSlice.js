@@ -1,0 +1,7 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const savedScoresSlice = createSlice({
+  name: "savedScores",
+  initialState: { summaries: {}, downloads: {}, transfers: {} },
+  reducers: {},
+});

@@ -1,0 +1,26 @@
+import { startConnectivityMonitor } from "./connectivityMonitor";
+import { loadPreferences } from "./preferencesSlice";
+import { loadRecords } from "./recordsSlice";
+import { loadSavedScores, startSavedScoreRefresh } from "./savedScoreThunks";
+
+/** Loads what the first screen needs from the phone's storage. It makes no request. */
+export function loadStoredState() {
+  return async (dispatch) => {
+    await Promise.all([
+      dispatch(loadPreferences()),
+      dispatch(loadRecords()),
+      dispatch(loadSavedScores()),
+    ]);
+  };
+}
+
+/** Starts the tasks that run for as long as the app does, and returns a function that stops them. */
+export function startBackgroundTasks() {
+  return (dispatch) => {
+    const stopFunctions = [
+      dispatch(startConnectivityMonitor()),
+      dispatch(startSavedScoreRefresh()),
+    ];
+    return () => stopFunctions.forEach((stopTask) => stopTask());
+  };
+}
