@@ -4,6 +4,7 @@ import { basename } from "node:path";
 import { describe, test } from "node:test";
 
 import { listPlaybackNotes, listTechniqueIds, parseAbc } from "../../src/notation/index.js";
+import { layOutPages } from "../../src/notation/layout/layOutPages.js";
 import { getMetreTicks } from "../../src/notation/score/metres.js";
 import { sumTicks } from "../../src/notation/score/model.js";
 import { getStringMidiNotes, MAX_PRESS_SEMITONES } from "../../src/notation/tunings.js";
@@ -117,6 +118,13 @@ describe("every score", () => {
 
   test("has bars that add up to the metre in both hands", () => {
     assertEveryScore(({ score }) => hasCompleteBars(score));
+  });
+
+  test("lays out with a rectangle for each bar", () => {
+    assertEveryScore(({ score, ...metadata }) => {
+      const rectangles = layOutPages({ metadata, score }).flatMap((page) => page.barRectangles);
+      return rectangles.length === score.bars.length;
+    });
   });
 
   test("has only notes that are open or pressed strings of its tuning", () => {
