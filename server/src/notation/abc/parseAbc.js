@@ -1,6 +1,7 @@
 import abcjs from "abcjs";
 import { createFileError } from "../notationError.js";
 import { buildScore } from "../score/buildScore.js";
+import { assertHandCount } from "../score/limits.js";
 import { collapseWhitespace, readCustomFields } from "../score/sourceText.js";
 import { splitVoices } from "./splitVoices.js";
 import { VoiceReader } from "./voiceReader.js";
@@ -8,12 +9,15 @@ import { VoiceReader } from "./voiceReader.js";
 const MAX_TEXT_LENGTH = 200_000;
 const WARNING_PATTERN = /^Music Line:(\d+):(\d+): (.*?): {2}.*<span[^>]*>(.*?)<\/span>/s;
 
-function readVoice(header, music) {
+function readVoice(header, music, voiceIndex) {
   // The closing barline makes abcjs emit an unfinished last bar and markings that have no note.
   const source = `${header}${music} |`;
   const [tune] = abcjs.parseOnly(source);
   const reader = new VoiceReader(source);
-  if (tune.metaText.tempo) reader.readTempo(tune.metaText.tempo);
+  const { tempo } = tune.metaText;
+  // The words of the header's tempo are printed once, with the first voice.
+  if (tempo)
+    reader.readTempo(voiceIndex === 0 ? tempo : { bpm: tempo.bpm, duration: tempo.duration });
   for (const line of tune.lines) if (line.staff) reader.readStaff(line.staff[0]);
 
   const headerLines = header.split("\n").slice(0, -1);
@@ -46,7 +50,8 @@ export function parseAbc(text, options) {
   }
   const { header, voices, customFields, problems } = splitVoices(text);
   if (voices.length === 0) throw createFileError("the score has no notes");
-  const parsedVoices = voices.map((music) => readVoice(header, music));
+  assertHandCount(voices.length);
+  const parsedVoices = voices.map((music, voiceIndex) => readVoice(header, music, voiceIndex));
   const [{ reader, metaText, headerProblems }] = parsedVoices;
   const custom = readCustomFields(customFields);
   if (metaText.partOrder) problems.push("a part order (P:) is not supported; use repeats");

@@ -1,5 +1,6 @@
+import { MAX_BAR_COUNT } from "../score/limits.js";
 import { getMetreTicks } from "../score/metres.js";
-import { createEvent, createSourceBar, MAX_BAR_COUNT, TICKS_PER_QUARTER } from "../score/model.js";
+import { createEvent, createSourceBar, TICKS_PER_QUARTER } from "../score/model.js";
 import { getMidi } from "../score/pitches.js";
 import { addDirection, isSameTempo, parseEndingNumbers, REFUSALS } from "../score/sourceText.js";
 import { addMarkings } from "./markings.js";
@@ -39,7 +40,7 @@ export class VoiceReader {
   #barEndOffsets = [];
   #metre = null;
   #tuplet = null;
-  #partName = "";
+  #pendingWords = [];
   #keyAlterations = new Map();
   #barAlterations = new Map();
   #tiedMidis = new Map();
@@ -58,14 +59,15 @@ export class VoiceReader {
       else if (element.el_type === "meter") this.#metre = readMetre(element);
       else if (element.el_type === "key") this.#readKey(element);
       else if (element.el_type === "tempo") this.readTempo(element);
-      else if (element.el_type === "part") this.#partName = element.title;
+      else if (element.el_type === "part") this.#pendingWords.push(element.title);
     }
     for (const element of voices.slice(1).flat()) {
       if (element.pitches) this.addProblem(element.startChar, "overlays (&) are not supported");
     }
   }
 
-  readTempo({ bpm, duration }) {
+  readTempo({ bpm, duration, preString, postString }) {
+    this.#pendingWords.push(preString ?? "", postString ?? "");
     if (!bpm || !duration) return;
     const tempo = { bpm, beatQuarters: 4 * duration.reduce((total, part) => total + part) };
     if (!this.#hasEvents()) this.tempo = tempo;
@@ -141,8 +143,7 @@ export class VoiceReader {
       slurStartCount: countSlurs(element, "startSlur"),
       slurEndCount: countSlurs(element, "endSlur"),
     });
-    addDirection(event, this.#bar, this.#partName);
-    this.#partName = "";
+    for (const text of this.#pendingWords.splice(0)) addDirection(event, this.#bar, text);
     addMarkings(event, this.#bar, element);
     if (hasMixedChordLengths(this.#source.slice(element.startChar, element.endChar))) {
       this.#bar.problems.push(REFUSALS.chordLengths);

@@ -17,7 +17,7 @@ const SCALES = [
   { scale: 0.62, cost: 30 },
 ];
 
-function getNaturalWidth(bars) {
+export function getNaturalWidth(bars) {
   return Math.max(
     getBarsWidth(bars, NATURAL_QUARTER_WIDTH),
     getBarsWidth(bars, 0) * MIN_NATURAL_STRETCH,

@@ -1,27 +1,16 @@
-import { createFileError, NotationError } from "../notationError.js";
+import { NotationError } from "../notationError.js";
 import { checkBarLengths, numberBars } from "./barLengths.js";
 import { checkEvents } from "./eventChecks.js";
 import { resolveKey } from "./keys.js";
+import { assertBarCounts, MAX_EVENTS_PER_BAR } from "./limits.js";
 import { formatMetre, getBeatQuarters, isSupportedMetre } from "./metres.js";
-import { HAND_NAMES, isRest, MAX_BAR_COUNT } from "./model.js";
+import { isRest } from "./model.js";
 import { checkRepeats, getBarOrder, markEndings } from "./repeats.js";
 
-const MAX_EVENTS_PER_BAR = 64;
-
-function assertHandSizes(hands) {
+function assertHasNotes(hands) {
   if (!hands.flat().some((bar) => !bar.events.every(isRest))) {
     const problems = [...hands.flat().flatMap((bar) => bar.problems), "the score has no notes"];
     throw new NotationError(problems.map((message) => ({ barNumber: null, message })));
-  }
-  if (hands.length > HAND_NAMES.length) {
-    throw createFileError(`the score has ${hands.length} voices or staves; the limit is 2`);
-  }
-  const [rightCount, leftCount = rightCount] = hands.map((bars) => bars.length);
-  if (Math.max(rightCount, leftCount) > MAX_BAR_COUNT) {
-    throw createFileError(`the score has more than ${MAX_BAR_COUNT} bars`);
-  }
-  if (rightCount !== leftCount) {
-    throw createFileError(`the right hand has ${rightCount} bars and the left hand ${leftCount}`);
   }
 }
 
@@ -74,7 +63,8 @@ function resolveTempo(tempo, metre) {
  * `hands` is SourceBar[][]; `tempo` is `{ bpm, beatQuarters }`; `problems` concern the whole file.
  */
 export function buildScore({ metadata, hands, fifths, tempo, problems }, { transposeToKey } = {}) {
-  assertHandSizes(hands);
+  assertHasNotes(hands);
+  assertBarCounts(hands.map((bars) => bars.length));
   const { tonic, ...fileMetadata } = metadata;
   const { key, tonicMidi, semitones } = resolveKey({ fifths, tonic, transposeToKey });
   const bars = mergeHands(hands, semitones);

@@ -34,7 +34,6 @@
 /** Divisible by 32, 9, 5 and 7, so every supported tuplet has an integer length. */
 export const TICKS_PER_QUARTER = 10080;
 export const SHORTEST_NOTE_TICKS = TICKS_PER_QUARTER / 16;
-export const MAX_BAR_COUNT = 600;
 export const HAND_NAMES = ["right", "left"];
 
 export function createEvent(properties) {

@@ -1,0 +1,59 @@
+import { addDirection, REFUSALS } from "../score/sourceText.js";
+import { findTechniqueId } from "../techniques.js";
+
+const ARTICULATIONS = {
+  accent: ["accent"],
+  "strong-accent": ["accent"],
+  staccato: ["staccato"],
+  staccatissimo: ["staccato"],
+  tenuto: ["tenuto"],
+  "detached-legato": ["staccato", "tenuto"],
+};
+const HAIRPINS = { crescendo: "cresc.", diminuendo: "dim." };
+/** Ties, slurs and tuplets are read with the rhythm. */
+const RHYTHM_NOTATIONS = ["tied", "slur", "tuplet"];
+/** Pitches under an octave line are already sounding pitches; the other lines extend words. */
+const LINE_DIRECTIONS = ["octave-shift", "dashes", "bracket"];
+
+function findNotationTechniqueId(notation) {
+  if (notation.type === "arpeggiate") return "pa-yin";
+  if ((notation.glissandoType ?? notation.slideType) === "start") return "gua-zou";
+  if (notation.technical === "harmonic" && !notation.harmonicArtificial) return "fan-yin";
+  if (notation.ornament === "tremolo" && !["start", "stop"].includes(notation.tremoloType)) {
+    return "yao-zhi";
+  }
+  return findTechniqueId(notation.fingering ?? notation.text ?? "");
+}
+
+/** Adds one child of a note's `<notations>` to `event`, or a problem to `bar`. */
+export function addNotation(event, bar, notation) {
+  const { type, articulation, ornament, technical, glissandoType, slideType } = notation;
+  if (RHYTHM_NOTATIONS.includes(type) || (glissandoType ?? slideType) === "stop") return;
+  const techniqueId = findNotationTechniqueId(notation);
+  if (techniqueId) event.techniqueIds.push(techniqueId);
+  else if (type === "fermata") event.articulations.push("fermata");
+  else if (type === "dynamics") event.directions.push(...notation.dynamics);
+  else if (articulation in ARTICULATIONS) event.articulations.push(...ARTICULATIONS[articulation]);
+  else if (ornament !== "empty") {
+    bar.problems.push(`<${articulation ?? ornament ?? technical ?? type}> is not supported`);
+  }
+}
+
+/** Words that are all technique names mark those techniques; other words are printed. */
+function addWords(event, bar, text) {
+  const techniqueIds = text
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .map(findTechniqueId);
+  if (techniqueIds.every(Boolean)) event.techniqueIds.push(...techniqueIds);
+  else addDirection(event, bar, text);
+}
+
+/** Adds one `<direction-type>` other than a tempo to `event`, or a problem to `bar`. */
+export function addDirectionType(event, bar, { kind, text, value, otherDynamics, type }) {
+  if (kind === "words" || kind === "rehearsal") addWords(event, bar, text);
+  else if (kind === "dynamics") addDirection(event, bar, value ?? otherDynamics ?? "");
+  else if (kind === "wedge") addDirection(event, bar, HAIRPINS[type] ?? "");
+  else if (kind === "segno" || kind === "coda") bar.problems.push(REFUSALS.jump);
+  else if (!LINE_DIRECTIONS.includes(kind)) bar.problems.push(`<${kind}> is not supported`);
+}
