@@ -92,3 +92,7 @@ test("interleaves the hands by start time", () => {
     "right",
   ]);
 });
+
+test("presses a marked an-yin from the string below an open pitch", () => {
+  assert.deepEqual(listFields('"^an-yin"A8|]', ["midi", "stringMidi"]), [[69, 66]]);
+});

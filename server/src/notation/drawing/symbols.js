@@ -33,7 +33,7 @@ export const UPPER_SYMBOLS = {
   ti: drawFingering("ti", "M0.5 2C1.5 9.5 8.5 9.5 9.5 2"),
   da: drawFingering("da", "M1 9L5 1.5L9 9"),
   zhai: drawFingering("zhai", "M1 1.5L5 9L9 1.5"),
-  "da-cuo": drawFingering("da-cuo", "M0 0L0 9L10 9M2.6 6.2C3.2 0.8 9.2 0.8 9.8 6.2"),
+  "da-cuo": drawFingering("da-cuo", "M0 0L0 9.6L10.6 9.6M3 6.4C3.4 0.6 10 0.6 10.4 6.4"),
   "xiao-cuo": drawFingering("xiao-cuo", "M0.5 0L0.5 9L9.5 9M4 0.6L8.6 6"),
   "fan-yin": drawCircle("fan-yin", {
     x: 0,

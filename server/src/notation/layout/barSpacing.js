@@ -15,15 +15,19 @@ import { linkCells } from "./spans.js";
 const BAR_PADDING = 5;
 export const METRE_PADDING = 4;
 const MIN_GLISSANDO_WIDTH = 20;
-const CLEARANCE_IN_BEAT = 1.6;
+const SIDE_SYMBOL_CLEARANCE = 1.5;
+/** Keeps beats farther apart than the notes within them, even after a short note. */
+const MIN_BEAT_END_WEIGHT = 0.62;
+const CLEARANCE_IN_BEAT = 1.8;
 const CLEARANCE_BETWEEN_BEATS = 6;
 
 function getExtents(cell) {
   const { left, right } = getBounds(cell.shapes);
-  return {
-    left: Math.max(-left, DIGIT_HALF_WIDTH),
-    right: Math.max(right, DIGIT_HALF_WIDTH) + (cell.glissandoDirection ? MIN_GLISSANDO_WIDTH : 0),
-  };
+  // A symbol beside a digit needs extra space, to read as part of that digit and not of the next.
+  const padExtent = (extent) =>
+    extent > DIGIT_HALF_WIDTH + 1 ? extent + SIDE_SYMBOL_CLEARANCE : DIGIT_HALF_WIDTH;
+  const glissandoWidth = cell.glissandoDirection ? MIN_GLISSANDO_WIDTH : 0;
+  return { left: padExtent(-left), right: padExtent(right) + glissandoWidth };
 }
 
 /** A column holds the cells of both hands that start together. */
@@ -45,9 +49,11 @@ function listGaps(bar, columns, { leadingWidth, trailingWidth }) {
     const next = columns[index + 1];
     const endTicks = next?.startTicks ?? bar.offsetTicks + bar.ticks;
     const weight = ((endTicks - startTicks) / TICKS_PER_QUARTER) ** 0.75;
-    if (!next) return { minWidth: right + BAR_PADDING + trailingWidth, weight: weight * 0.8 };
+    const beatEndWeight = Math.max(weight * 1.05, MIN_BEAT_END_WEIGHT);
+    if (!next)
+      return { minWidth: right + BAR_PADDING + trailingWidth, weight: beatEndWeight * 0.75 };
     return endTicks % beamTicks === 0
-      ? { minWidth: right + CLEARANCE_BETWEEN_BEATS + next.left, weight: weight * 1.05 }
+      ? { minWidth: right + CLEARANCE_BETWEEN_BEATS + next.left, weight: beatEndWeight }
       : { minWidth: right + CLEARANCE_IN_BEAT + next.left, weight: weight * 0.8 };
   });
   return [{ minWidth: leadingWidth + BAR_PADDING + columns[0].left, weight: 0.36 }, ...gaps];

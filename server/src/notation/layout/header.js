@@ -15,6 +15,7 @@ import { PAGE } from "./page.js";
 const MAX_TEXT_LENGTH = 200;
 /** Leaves the top corners free for the app's buttons. */
 const TITLE_WIDTH = 240;
+const BRUSH_TITLE_SIZE = 27;
 const SUBTITLE_STYLE = { size: 11.5, font: "regular", colour: COLOURS.secondary };
 
 /** Shrinks a long title to two thirds of `size` before it wraps. */
@@ -29,9 +30,26 @@ function drawTitle(text, { size, ...style }, top) {
   return alignShapes(lines, { top });
 }
 
+/** Prints a closing remark in parentheses smaller than the name, when both fit on one line. */
+function drawChineseTitle(text) {
+  const [, name, remark] = /^(.+?)\s*[(（](.+)[)）]$/.exec(text) ?? [];
+  if (name) {
+    const nameShape = drawText("title", name, { size: BRUSH_TITLE_SIZE });
+    const remarkShape = drawText("title", `(${remark})`, { size: 13, font: "regular" });
+    const shapes = [
+      nameShape,
+      ...alignShapes([remarkShape], { left: getBounds([nameShape]).right + 5 }),
+    ];
+    if (getBounds(shapes).right <= TITLE_WIDTH) {
+      return alignShapes(shapes, { centreX: PAGE.width / 2, top: PAGE.top });
+    }
+  }
+  return drawTitle(text, { size: BRUSH_TITLE_SIZE }, PAGE.top);
+}
+
 function drawTitles({ title, titleChinese }) {
   if (!titleChinese) return drawTitle(title, { size: 20 }, PAGE.top + 4);
-  const heading = drawTitle(titleChinese, { size: 27 }, PAGE.top);
+  const heading = drawChineseTitle(titleChinese);
   if (title === titleChinese) return heading;
   return [...heading, ...drawTitle(title, SUBTITLE_STYLE, getBounds(heading).bottom + 6)];
 }
@@ -93,5 +111,5 @@ export function drawHeader({ metadata, score }) {
   const titles = drawTitles({ title, titleChinese });
   const signature = drawSignature(score, tempoBpm);
   const credits = [...signature, ...drawComposer(composer, getBounds(signature).right + 20)];
-  return [...titles, ...alignShapes(credits, { top: getBounds(titles).bottom + 7 })];
+  return [...titles, ...alignShapes(credits, { top: getBounds(titles).bottom + 9 })];
 }

@@ -22,6 +22,15 @@ function assertDirectionsDrawable(bars) {
   }
 }
 
+/** Lengthens the page before a last page that would hold one line only. */
+function absorbOrphanSystem(pages) {
+  const [previousPage, lastPage] = pages.slice(-2);
+  if (lastPage?.systems.length !== 1) return;
+  const [system] = pages.pop().systems;
+  previousPage.systems.push(system);
+  previousPage.bottom += SYSTEM_GAP + system.height;
+}
+
 /** Fills pages from the top. Returns `[{ top, bottom, systems }]`. */
 function paginateSystems(systems, firstTop) {
   const pages = [{ top: firstTop, bottom: firstTop - SYSTEM_GAP, systems: [] }];
@@ -36,6 +45,7 @@ function paginateSystems(systems, firstTop) {
     pages.at(-1).systems.push(system);
     pages.at(-1).bottom += SYSTEM_GAP + system.height;
   }
+  absorbOrphanSystem(pages);
   if (pages.length > MAX_PAGE_COUNT) {
     throw createFileError(`the score needs ${pages.length} pages; the limit is ${MAX_PAGE_COUNT}`);
   }

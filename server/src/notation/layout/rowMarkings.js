@@ -62,7 +62,7 @@ function addUpperSymbols(shapes, cells) {
     })
     .filter(({ names }) => names.length > 0);
   const positionSymbol = (name, { x }, bottom) =>
-    moveAbove(alignShapes([UPPER_SYMBOLS[name]], { centreX: x, bottom }), shapes, 2);
+    moveAbove(alignShapes([UPPER_SYMBOLS[name]], { centreX: x, bottom }), shapes, 2.4);
 
   const bottoms = stacks
     .filter(({ cell }) => cell.heads.length <= 1)

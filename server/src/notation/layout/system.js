@@ -9,6 +9,7 @@ import {
   transformShapes,
 } from "../drawing/shapes.js";
 import { drawText } from "../drawing/text.js";
+import { isRest } from "../score/model.js";
 import { justifyBars } from "./barSpacing.js";
 import { addRowMarkings } from "./rowMarkings.js";
 import { drawRowNotes } from "./rowNotes.js";
@@ -85,6 +86,17 @@ function drawHandBracket({ top, bottom }) {
   ]);
 }
 
+/** Printed guzheng music omits the left hand's row from a line on which it only rests. */
+function isLeftHandSilent(bars) {
+  return bars
+    .flatMap(({ bar }) => bar.hands[1] ?? [])
+    .every(
+      (event) =>
+        isRest(event) &&
+        [event.techniqueIds, event.directions].every((markings) => markings.length === 0),
+    );
+}
+
 function joinHands([rightShapes, leftShapes]) {
   if (!leftShapes) return { shapes: rightShapes, lastBaseline: 0 };
   const lastBaseline = Math.max(
@@ -99,7 +111,8 @@ function joinHands([rightShapes, leftShapes]) {
 /** Lays out one line of both hands. Returns its shapes, its range of y, and each bar's range of x. */
 export function layOutSystem({ bars, width }, spansByHand) {
   const lineBars = justifyBars(bars, width);
-  const rows = spansByHand.map((spans, handIndex) =>
+  const printedSpans = isLeftHandSilent(bars) ? spansByHand.slice(0, 1) : spansByHand;
+  const rows = printedSpans.map((spans, handIndex) =>
     addRowMarkings(drawRowNotes(lineBars, handIndex), {
       cells: lineBars.flatMap(({ hands }) => hands[handIndex]),
       spans,
