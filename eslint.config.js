@@ -42,7 +42,7 @@ export default defineConfig([
   { files: ["src/components/Text.js"], rules: { "no-restricted-imports": "off" } },
   { files: ["src/**/*.test.js", "test/**/*.js"], languageOptions: { globals: globals.jest } },
   {
-    files: ["*.js", "*.cjs", "{bench,e2e,scripts,test}/**/*.js", "src/**/*.test.js"],
+    files: ["*.js", "**/*.cjs", "{bench,e2e,scripts,test}/**/*.js", "src/**/*.test.js"],
     languageOptions: { globals: globals.node },
   },
 ]);

@@ -1,0 +1,39 @@
+import { api } from "./api";
+
+/** @typedef {import("./schema").components["schemas"]["ScoreSummary"]} ScoreSummary */
+/** @typedef {import("./schema").components["schemas"]["Score"]} Score */
+/** @typedef {import("./schema").operations["listScores"]["parameters"]["query"]} ScoreListParameters */
+
+export const MAX_IDS_PER_REQUEST = 100;
+
+export const scoresApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** Each page is `{ items: ScoreSummary[], nextCursor }`. */
+    getScores: build.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (lastPage) => lastPage.nextCursor,
+      },
+      /** @param {{ queryArg: ScoreListParameters, pageParam: string | null }} page */
+      query: ({ queryArg, pageParam }) => ({
+        url: "/scores",
+        params: { ...queryArg, cursor: pageParam ?? undefined },
+      }),
+    }),
+    getScoreSummaries: build.query({
+      query: (scoreIds) => ({
+        url: "/scores",
+        params: { id: scoreIds, limit: MAX_IDS_PER_REQUEST },
+      }),
+      /** @returns {ScoreSummary[]} */
+      transformResponse: (page) => page.items,
+      keepUnusedDataFor: 0,
+    }),
+    /** Resolves to a {@link Score}. */
+    getScore: build.query({
+      query: (scoreId) => ({ url: `/scores/${encodeURIComponent(scoreId)}` }),
+    }),
+  }),
+});
+
+export const { useGetScoresInfiniteQuery, useGetScoreQuery } = scoresApi;

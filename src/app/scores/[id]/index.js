@@ -1,0 +1,1 @@
+export { ScoreDetailScreen as default } from "@/screens/ScoreDetailScreen";

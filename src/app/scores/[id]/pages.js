@@ -1,0 +1,1 @@
+export { ScorePagesScreen as default } from "@/screens/ScorePagesScreen";

@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { ERA_LABELS } from "@/helpers/scoreSummary";
+import { Chip, ChipRow } from "../Chip";
+import { FilterSheet } from "./FilterSheet";
+import { DIFFICULTY_OPTIONS, EMPTY_FILTERS, hasActiveFilters, KEY_OPTIONS } from "./scoreFilters";
+
+export function FilterBar({ filters, onChange }) {
+  const updateFilters = (changes) => onChange({ ...filters, ...changes });
+  return (
+    <ChipRow>
+      {hasActiveFilters(filters) && (
+        <Chip
+          icon="close"
+          label="Clear"
+          aria-label="Clear filters"
+          onPress={() => onChange(EMPTY_FILTERS)}
+        />
+      )}
+      <MultipleChoiceChip
+        name="Level"
+        icon="stats-chart"
+        options={DIFFICULTY_OPTIONS}
+        values={filters.difficulties}
+        onChange={(difficulties) => updateFilters({ difficulties })}
+      />
+      {Object.entries(ERA_LABELS).map(([era, label]) => (
+        <Chip
+          key={era}
+          role="checkbox"
+          label={label}
+          isSelected={filters.era === era}
+          onPress={() => updateFilters({ era: filters.era === era ? null : era })}
+        />
+      ))}
+      <Chip
+        role="checkbox"
+        label="Downloaded"
+        isSelected={filters.isDownloaded}
+        onPress={() => updateFilters({ isDownloaded: !filters.isDownloaded })}
+      />
+      <Chip
+        role="checkbox"
+        label="Favourites"
+        isSelected={filters.isFavourite}
+        onPress={() => updateFilters({ isFavourite: !filters.isFavourite })}
+      />
+      <MultipleChoiceChip
+        name="Key"
+        icon="musical-note"
+        options={KEY_OPTIONS}
+        values={filters.keys}
+        onChange={(keys) => updateFilters({ keys })}
+      />
+    </ChipRow>
+  );
+}
+
+function MultipleChoiceChip({ name, values, ...sheetProps }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        label={`${name} ${values.join(", ")}`.trim()}
+        trailingIcon="chevron-down"
+        isSelected={values.length > 0}
+        onPress={() => setIsOpen(true)}
+      />
+      <FilterSheet
+        title={name}
+        values={values}
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+        {...sheetProps}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { Pressable, StyleSheet, View } from "react-native";
+import { colors, PRESSED_OPACITY, spacing } from "@/theme";
+import { BottomSheet } from "../BottomSheet";
+import { Button } from "../Button";
+import { Icon } from "../Icon";
+import { MenuList } from "../MenuList";
+import { Text } from "../Text";
+
+/** Chooses any number of `options`: `[{ value, label, description }]`. Changes apply at once. */
+export function FilterSheet({ options, values, onChange, ...sheetProps }) {
+  function toggleValue(toggledValue) {
+    const isSelected = (value) =>
+      value === toggledValue ? !values.includes(value) : values.includes(value);
+    onChange(options.map((option) => option.value).filter(isSelected));
+  }
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      footer={<Button label="Show scores" onPress={sheetProps.onClose} />}
+    >
+      <MenuList>
+        {options.map(({ value, label, description }) => {
+          const isChecked = values.includes(value);
+          return (
+            <Pressable
+              key={value}
+              role="checkbox"
+              aria-label={label}
+              aria-checked={isChecked}
+              onPress={() => toggleValue(value)}
+              style={({ pressed }) => [styles.option, pressed && styles.pressed]}
+            >
+              <View style={styles.text}>
+                <Text variant="bodyBold">{label}</Text>
+                <Text variant="caption" color={colors.textSecondary}>
+                  {description}
+                </Text>
+              </View>
+              <Icon
+                name={isChecked ? "checkbox" : "square-outline"}
+                size={26}
+                color={isChecked ? colors.primary.fill : colors.textSecondary}
+              />
+            </Pressable>
+          );
+        })}
+      </MenuList>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: 10 },
+  text: { flex: 1 },
+  pressed: { opacity: PRESSED_OPACITY },
+});

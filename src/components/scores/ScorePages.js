@@ -1,0 +1,63 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { SnapbackZoom } from "react-native-zoom-toolkit";
+import { colors, spacing } from "@/theme";
+import { Card } from "../Card";
+import { IconButton } from "../IconButton";
+import { Text } from "../Text";
+import { PageImage } from "./PageImage";
+import { PageStepper } from "./PageStepper";
+
+/** One page at a time. A pinch magnifies it; a double tap or the button opens the full-screen viewer. */
+export function ScorePages({ score, pageUris }) {
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const [width, setWidth] = useState(0);
+  const pageCount = score.pages.length;
+  // An update can shorten the score while it is open.
+  const pageIndex = Math.min(requestedIndex, pageCount - 1);
+  const page = score.pages[pageIndex];
+  const openViewer = () => router.push(`/scores/${score.id}/pages?pageIndex=${pageIndex}`);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.page} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <SnapbackZoom minScale={1} maxScale={4} onDoubleTap={openViewer}>
+          <PageImage
+            uri={pageUris[pageIndex]}
+            label={`${score.title}, page ${pageIndex + 1} of ${pageCount}`}
+            style={{ width, height: (width * page.height) / page.width }}
+          />
+        </SnapbackZoom>
+      </View>
+      <View style={styles.controls}>
+        {pageCount > 1 ? (
+          <PageStepper
+            pageIndex={pageIndex}
+            pageCount={pageCount}
+            onChange={setRequestedIndex}
+            style={styles.stepper}
+          />
+        ) : (
+          <Text variant="caption" color={colors.textSecondary} style={styles.hint}>
+            Pinch to zoom
+          </Text>
+        )}
+        <IconButton icon="expand" label="View full screen" onPress={openViewer} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.xs, zIndex: 1 },
+  page: { zIndex: 1 },
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    padding: spacing.sm,
+  },
+  stepper: { gap: spacing.sm },
+  hint: { paddingLeft: spacing.xs },
+});
