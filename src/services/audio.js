@@ -21,6 +21,18 @@ const STOP_EVENTS = [
   "playbackNotificationDismissed",
 ];
 
+const OUTPUT_CHECK_INTERVAL_MS = 1000;
+
+/** Calls `onFailure` when the output has stopped with no event. Returns the interval's id. */
+function watchOutput(audioContext, onFailure) {
+  let failedCheckCount = 0;
+  return setInterval(() => {
+    failedCheckCount = audioContext.state === "running" ? 0 : failedCheckCount + 1;
+    // One failed check can be the library restarting its stream for a new route.
+    if (failedCheckCount === 2) onFailure();
+  }, OUTPUT_CHECK_INTERVAL_MS);
+}
+
 /** On Android the notification also holds the foreground service that keeps the process alive. */
 async function updateNotification(title) {
   if (!title) {
@@ -37,6 +49,7 @@ async function updateNotification(title) {
 export function createAudioService() {
   let audioContext = null;
   let appliedMode = null;
+  let outputCheckId;
 
   function getAudioContext() {
     audioContext ??= new AudioContext();
@@ -67,9 +80,15 @@ export function createAudioService() {
 
   const { claimSession, revokeClaims } = createAudioSession({
     async applyState(state) {
-      if (state) await activateSession(state.mode);
-      await updateNotification(state?.notificationTitle);
-      if (!state) await deactivateSession();
+      clearInterval(outputCheckId);
+      if (state) {
+        await activateSession(state.mode);
+        await updateNotification(state.notificationTitle);
+        outputCheckId = watchOutput(audioContext, () => revokeAllClaims("interrupted"));
+      } else {
+        await updateNotification(null);
+        await deactivateSession();
+      }
     },
   });
 

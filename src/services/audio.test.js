@@ -28,15 +28,17 @@ jest.mock("react-native-audio-api", () => {
   };
 });
 
-const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
-
 async function claimSession(audio, options) {
   const onRevoked = jest.fn();
   const claim = audio.claimSession({ onRevoked, ...options });
   return { ...claim, onRevoked, isActive: await claim.ready };
 }
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest.useFakeTimers();
+});
+afterEach(() => jest.useRealTimers());
 
 test("plays in the background under a notification with a stop control", async () => {
   const audio = createAudioService();
@@ -54,7 +56,7 @@ test("gives up the session and the notification with the last claim", async () =
   const claim = await claimSession(audio, { notificationTitle: "Metronome" });
 
   claim.release();
-  await flushPromises();
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(audio.getAudioContext().state).toBe("suspended");
   expect(PlaybackNotificationManager.hide).toHaveBeenCalled();
@@ -84,6 +86,16 @@ test("activates the session again after an interruption", async () => {
   await claimSession(audio);
 
   expect(AudioManager.setAudioSessionActivity.mock.calls).toEqual([[true], [true]]);
+});
+
+test("revokes a claim when the output stops with no event", async () => {
+  const audio = createAudioService();
+  const claim = await claimSession(audio);
+
+  audio.getAudioContext().state = "suspended";
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(claim.onRevoked).toHaveBeenCalledWith("interrupted");
 });
 
 test("revokes a claim when the session cannot be activated", async () => {

@@ -1,0 +1,96 @@
+import { useIsFocused } from "expo-router";
+import { useState } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { createTapTempo } from "@/audio/tapTempo";
+import { Button } from "@/components/Button";
+import { BannerCard } from "@/components/Card";
+import { useContentPadding } from "@/components/Screen";
+import { useBeatPosition } from "@/hooks/useBeatPosition";
+import { radii, spacing } from "@/theme";
+import { BeatIndicator, BeatOutline } from "./BeatIndicator";
+import { PresetChips } from "./PresetChips";
+import { ClickCard, MetreCard, SpeedTrainerCard } from "./SettingCards";
+import { TempoDial } from "./TempoDial";
+import { TempoStepButton } from "./TempoStepButton";
+
+const MIN_DIAL_SIZE = 190;
+const MAX_DIAL_SIZE = 400;
+
+/** Leaves room for Start above the tab bar on a short screen. */
+function useDialSize() {
+  const { width, height } = useWindowDimensions();
+  return Math.round(Math.max(MIN_DIAL_SIZE, Math.min(MAX_DIAL_SIZE, width - 110, height * 0.33)));
+}
+
+function TapTempoButton({ onChange }) {
+  const [tapTempo] = useState(createTapTempo);
+
+  function recordTap() {
+    const bpm = tapTempo.recordTap(performance.now());
+    if (bpm !== null) onChange(bpm);
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      label="Tap tempo"
+      onPressIn={recordTap}
+      onAccessibilityTap={recordTap}
+      style={styles.tapButton}
+    />
+  );
+}
+
+/** `metronome` is the result of useMetronome, which outlives this panel. */
+export function MetronomePanel({ metronome }) {
+  const { settings, updateSettings, previewBpm, transport, isPlaying, togglePlayback } = metronome;
+  const contentPadding = useContentPadding();
+  const dialSize = useDialSize();
+  const isFocused = useIsFocused();
+  const position = useBeatPosition(transport, {
+    isEnabled: isPlaying && isFocused,
+    visualDelayMs: settings.visualDelayMs,
+  });
+  const changeBpm = (bpm) => updateSettings({ bpm });
+
+  return (
+    <ScrollView contentContainerStyle={[styles.content, contentPadding]}>
+      <BannerCard style={styles.banner}>
+        {settings.isMuted && <BeatOutline position={position} style={styles.outline} />}
+        <BeatIndicator
+          position={position}
+          beatCount={settings.beatsPerBar}
+          accentFirst={settings.accentFirst}
+          size={22}
+        />
+        <TempoDial bpm={settings.bpm} size={dialSize} onPreview={previewBpm} onChange={changeBpm} />
+        <TempoStepButton bpm={settings.bpm} step={-1} onChange={changeBpm} style={styles.slower} />
+        <TempoStepButton bpm={settings.bpm} step={1} onChange={changeBpm} style={styles.faster} />
+      </BannerCard>
+      <View style={styles.actions}>
+        <TapTempoButton onChange={changeBpm} />
+        <Button
+          label={isPlaying ? "Stop" : "Start"}
+          icon={isPlaying ? "stop" : "play"}
+          onPress={togglePlayback}
+          style={styles.startButton}
+        />
+      </View>
+      <MetreCard settings={settings} onChange={updateSettings} />
+      <PresetChips settings={settings} onApply={updateSettings} />
+      <SpeedTrainerCard settings={settings} onChange={updateSettings} />
+      <ClickCard settings={settings} onChange={updateSettings} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  banner: { alignItems: "center", gap: spacing.md, paddingBottom: spacing.xs },
+  outline: { borderRadius: radii.banner },
+  slower: { position: "absolute", left: spacing.md, bottom: spacing.md },
+  faster: { position: "absolute", right: spacing.md, bottom: spacing.md },
+  actions: { flexDirection: "row", gap: 10 },
+  tapButton: { flexShrink: 1 },
+  startButton: { flexGrow: 1, minHeight: 62 },
+});
