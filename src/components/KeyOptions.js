@@ -1,0 +1,13 @@
+import { KEYS } from "@/audio/tunings";
+import { OptionGroup } from "./OptionGroup";
+
+export const KEY_OPTIONS = KEYS.map((key) => ({
+  value: key,
+  label: key,
+  accessibilityLabel: `Key of ${key}`,
+}));
+
+/** A single choice among the five tunings. */
+export function KeyOptions({ value, onChange }) {
+  return <OptionGroup label="Key" options={KEY_OPTIONS} value={value} onChange={onChange} />;
+}

@@ -1,0 +1,17 @@
+export const instrumentColors = {
+  frame: "#4A1E15",
+  frameControl: "#6B3427",
+  nut: "#2E120C",
+  inlay: "#C9920F",
+  label: "#FBE9C8",
+  labelSecondary: "#D9B392",
+  greenLabel: "#7FE3B6",
+  woodEdge: "#D29A58",
+  woodCentre: "#EBC187",
+  woodGrain: "#9A5F26",
+  bridge: "#55261B",
+  string: "#FFFCF0",
+  greenString: "#1B8A5E",
+  shadow: "#5A2E0E",
+  inTune: "#4ADE9B",
+};
