@@ -2,8 +2,14 @@ import cors from "@fastify/cors";
 import { buildApp } from "../src/app.js";
 import { systemClock } from "../src/clock.js";
 import { createPool } from "../src/database/pool.js";
+import { startJobWorker } from "../src/jobs/jobWorker.js";
 import { createDevConfig } from "./createDevConfig.js";
-import { createOutbox } from "./outbox.js";
+import { seedTeachers } from "./demoTeachers/seedTeachers.js";
+import { registerPaymentPage } from "./fakeProcessor/paymentPage.js";
+import { restorePayments } from "./fakeProcessor/restorePayments.js";
+import { startFakeProcessor } from "./fakeProcessor/startFakeProcessor.js";
+import { createOutbox, registerOutboxPage } from "./outbox.js";
+import { seedAccounts } from "./seedAccounts.js";
 
 /**
  * Starts the API with its stand-ins and demo data on a prepared database.
@@ -27,17 +33,28 @@ export async function startDevServer({
   });
   const pool = createPool(config);
   const outbox = createOutbox();
-  const app = await buildApp({ config, pool, clock, mailer: outbox });
+  const fakeProcessor = await startFakeProcessor({ config, clock });
+  const { paymentProcessor } = fakeProcessor;
+  const app = await buildApp({ config, pool, clock, paymentProcessor, mailer: outbox });
   await app.register(cors, {
     origin: previewOrigin,
     methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
   });
+  registerOutboxPage(app, outbox);
+  await registerPaymentPage(app, fakeProcessor);
+  await seedAccounts(app);
+  await seedTeachers(app);
+  await restorePayments(app, fakeProcessor.ledger);
   await app.listen({ host, port });
+  const stopWebhookDelivery = fakeProcessor.startWebhookDelivery(app);
+  const stopJobWorker = await startJobWorker(app);
 
   async function stopServer() {
-    await app.close();
+    stopWebhookDelivery();
+    await Promise.all([app.close(), stopJobWorker()]);
+    await fakeProcessor.stopProcessor();
     await pool.end();
   }
 
-  return { app, pool, outbox, publicUrl, stopServer };
+  return { app, pool, outbox, fakeProcessor, publicUrl, stopServer };
 }

@@ -1,6 +1,7 @@
 import { runInTransaction } from "../../database/pool.js";
 import { updateRow } from "../../database/updateRow.js";
-import { addMilliseconds, JOIN_CLOSES_AFTER_END_MS } from "./rules.js";
+import { addDuration } from "../../durations.js";
+import { JOIN_CLOSES_AFTER_END_MS } from "./rules.js";
 
 const SELECT_BOOKINGS = `
   SELECT bookings.id, slot_id AS "slotId", teacher_id AS "teacherId", learner_id AS "learnerId",
@@ -109,7 +110,7 @@ export function listBookings(client, { userId, role, period, now, sortKey = [], 
     [
       userId,
       now,
-      addMilliseconds(now, -JOIN_CLOSES_AFTER_END_MS),
+      addDuration(now, -JOIN_CLOSES_AFTER_END_MS),
       bookingId ? new Date(startAtMs) : null,
       bookingId,
       rowCount,

@@ -1,4 +1,5 @@
-const MINUTE_MS = 60_000;
+// Every rule adds elapsed time to an instant, so no time zone or DST change affects it.
+import { addDuration, HOUR_MS, MINUTE_MS } from "../../durations.js";
 
 export const LESSON_DURATION_MIN = 45;
 export const MAX_ACTIVE_HOLD_COUNT = 3;
@@ -6,15 +7,10 @@ export const JOIN_CLOSES_AFTER_END_MS = 15 * MINUTE_MS;
 
 const HOLD_DURATION_MS = 10 * MINUTE_MS;
 const JOIN_OPENS_BEFORE_START_MS = 10 * MINUTE_MS;
-const CANCELLATION_NOTICE_MS = 24 * 60 * MINUTE_MS;
-
-// Every rule adds elapsed time to an instant, so no time zone or DST change affects it.
-export function addMilliseconds(instant, durationMs) {
-  return new Date(instant.getTime() + durationMs);
-}
+const CANCELLATION_NOTICE_MS = 24 * HOUR_MS;
 
 export function getLessonEnd(startAt) {
-  return addMilliseconds(startAt, LESSON_DURATION_MIN * MINUTE_MS);
+  return addDuration(startAt, LESSON_DURATION_MIN * MINUTE_MS);
 }
 
 /** A hold lasts 10 minutes, or until the lesson starts if that is sooner. */
@@ -31,7 +27,7 @@ export function isHoldStale({ state, holdExpiresAt }, now) {
 }
 
 export function getCancellationDeadline({ startAt }) {
-  return addMilliseconds(startAt, -CANCELLATION_NOTICE_MS);
+  return addDuration(startAt, -CANCELLATION_NOTICE_MS);
 }
 
 /** Returns true when `now` is at least 24 hours before the start. */
@@ -41,8 +37,8 @@ export function isBeforeCancellationDeadline(booking, now) {
 
 export function getJoinWindow({ startAt, endAt }) {
   return {
-    joinOpensAt: addMilliseconds(startAt, -JOIN_OPENS_BEFORE_START_MS),
-    joinClosesAt: addMilliseconds(endAt, JOIN_CLOSES_AFTER_END_MS),
+    joinOpensAt: addDuration(startAt, -JOIN_OPENS_BEFORE_START_MS),
+    joinClosesAt: addDuration(endAt, JOIN_CLOSES_AFTER_END_MS),
   };
 }
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "../../durations.js";
 import { ApiError } from "../../http/ApiError.js";
 import { QUEUES } from "../../jobs/jobQueue.js";
 import { findBooking, runWithLockedBooking, updateBooking } from "../bookings/repository.js";
@@ -10,7 +11,7 @@ import { insertPayment, updatePayment } from "./repository.js";
 export const RETURN_PATH = "/payments/return";
 
 const RECONCILE_DURING_HOLD_MS = 20_000;
-const RECONCILE_AFTER_HOLD_MS = 10 * 60_000;
+const RECONCILE_AFTER_HOLD_MS = 10 * MINUTE_MS;
 
 function hasUnsettledCheckout(booking) {
   return booking.paymentStatus === "open" || booking.paymentStatus === "processing";

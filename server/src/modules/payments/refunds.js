@@ -1,9 +1,10 @@
+import { HOUR_MS } from "../../durations.js";
 import { QUEUES } from "../../jobs/jobQueue.js";
 import { notifyRefundFailed, notifyUnusedPaymentRefunded } from "../bookings/notices.js";
 import { findBooking, runWithLockedBooking } from "../bookings/repository.js";
 import { updatePayment } from "./repository.js";
 
-const PENDING_REFUND_CHECK_MS = 60 * 60_000;
+const PENDING_REFUND_CHECK_MS = HOUR_MS;
 
 export function scheduleRefundCheck(app, client, bookingId, delayMs = 0) {
   return app.jobQueue.enqueueJob(client, QUEUES.settleRefund, { bookingId }, { delayMs });

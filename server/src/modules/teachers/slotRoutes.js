@@ -1,11 +1,12 @@
+import { addDuration, DAY_MS, MINUTE_MS } from "../../durations.js";
 import { EPOCH_MS_SCHEMA, parseInstant, resolveTimeZone } from "../../http/input.js";
 import { createCursorDecoder, createPage } from "../../http/paging.js";
-import { addMilliseconds, LESSON_DURATION_MIN } from "../bookings/rules.js";
+import { LESSON_DURATION_MIN } from "../bookings/rules.js";
 import { assertApproved, loadOwnTeacher } from "./profiles.js";
 import { findTeacher } from "./repository.js";
 import * as schemas from "./schemas.js";
 import { listOpenSlots, listOwnSlots } from "./slotRepository.js";
-import { addSlot, DAY_MS, deleteSlot } from "./slots.js";
+import { addSlot, deleteSlot } from "./slots.js";
 
 const CALENDAR_DURATION_MS = 14 * DAY_MS;
 
@@ -35,7 +36,7 @@ export default async function registerSlotRoutes(app) {
       teacherId: request.params.id,
       now,
       after: getPageStart(cursor, now),
-      until: until ? parseInstant("until", until) : addMilliseconds(now, CALENDAR_DURATION_MS),
+      until: until ? parseInstant("until", until) : addDuration(now, CALENDAR_DURATION_MS),
       rowCount: limit + 1,
     });
     return createSlotPage(slots, limit, now);
@@ -47,7 +48,7 @@ export default async function registerSlotRoutes(app) {
     const slots = await listOwnSlots(app.pool, {
       teacherId: teacher.id,
       now,
-      after: getPageStart(query.cursor, addMilliseconds(now, -LESSON_DURATION_MIN * 60_000)),
+      after: getPageStart(query.cursor, addDuration(now, -LESSON_DURATION_MIN * MINUTE_MS)),
       rowCount: query.limit + 1,
     });
     return createSlotPage(slots, query.limit, now);

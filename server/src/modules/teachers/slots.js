@@ -1,12 +1,11 @@
 import { runInTransaction } from "../../database/pool.js";
+import { addDuration, DAY_MS } from "../../durations.js";
 import { ApiError } from "../../http/ApiError.js";
 import { findActiveBooking } from "../bookings/repository.js";
-import { addMilliseconds, getLessonEnd, isHoldStale } from "../bookings/rules.js";
+import { getLessonEnd, isHoldStale } from "../bookings/rules.js";
 import { failHold } from "../bookings/transitions.js";
 import { updateTeacher } from "./repository.js";
 import { insertSlot, lockSlot, withdrawSlot } from "./slotRepository.js";
-
-export const DAY_MS = 24 * 60 * 60_000;
 
 const MAX_ADVANCE_DAYS = 180;
 
@@ -18,7 +17,7 @@ export async function addSlot(app, teacher, { startAt: requestedStartAt, timeZon
     throw new ApiError(403, "teacher_suspended", "You cannot add times while you are suspended");
   }
   if (startAt <= now) throw new ApiError(422, "slot_in_past", "This time has already passed");
-  if (startAt > addMilliseconds(now, MAX_ADVANCE_DAYS * DAY_MS)) {
+  if (startAt > addDuration(now, MAX_ADVANCE_DAYS * DAY_MS)) {
     const message = `Times can be added up to ${MAX_ADVANCE_DAYS} days ahead`;
     throw new ApiError(422, "slot_too_far_ahead", message);
   }
