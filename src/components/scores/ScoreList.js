@@ -1,6 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@/theme";
 import { useContentPadding } from "../Screen";
 import { ScoreRow } from "./ScoreRow";
 
