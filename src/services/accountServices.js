@@ -1,5 +1,6 @@
+import { createAuthSessionService } from "./authSession";
 import { createSecureStorageService } from "./secureStorage";
 
 export function createAccountServices() {
-  return { secureStorage: createSecureStorageService() };
+  return { authSession: createAuthSessionService(), secureStorage: createSecureStorageService() };
 }

@@ -1,10 +1,14 @@
 import { combineSlices, configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { api } from "@/api/api";
+import { createSessionClient } from "@/api/sessionClient";
+import { createSyncEngine } from "@/sync/syncEngine";
 import { connectivitySlice } from "./connectivitySlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { recordsSlice } from "./recordsSlice";
 import { savedScoresSlice } from "./savedScoresSlice";
 import { sessionSlice } from "./sessionSlice";
+import { handleSessionRejection } from "./sessionThunks";
+import { syncSlice } from "./syncSlice";
 import { toastSlice } from "./toastSlice";
 
 const rootReducer = combineSlices(
@@ -14,16 +18,25 @@ const rootReducer = combineSlices(
   recordsSlice,
   savedScoresSlice,
   sessionSlice,
+  syncSlice,
   toastSlice,
 );
 
-/** Thunks and API queries receive `services` as their extra argument. */
+/** Thunks and API queries receive `services`, `sessionClient` and `syncEngine` as their extra argument. */
 export function createStore(services) {
-  return configureStore({
+  const { database, httpClient, secureStorage } = services;
+  const sessionClient = createSessionClient({
+    httpClient,
+    secureStorage,
+    onRejected: (rejection) => store.dispatch(handleSessionRejection(rejection)),
+  });
+  const syncEngine = createSyncEngine({ database, sendUserRequest: sessionClient.sendUserRequest });
+
+  const store = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument: { ...services, sessionClient, syncEngine } },
         // These development checks traverse every cached score on each action.
         immutableCheck: false,
         serializableCheck: false,
@@ -31,4 +44,5 @@ export function createStore(services) {
         .prepend(createListenerMiddleware().middleware)
         .concat(api.middleware),
   });
+  return store;
 }

@@ -1,16 +1,14 @@
 import { startConnectivityMonitor } from "./connectivityMonitor";
 import { loadPreferences } from "./preferencesSlice";
-import { loadRecords } from "./recordsSlice";
 import { loadSavedScores, startSavedScoreRefresh } from "./savedScoreThunks";
+import { restoreSession } from "./sessionThunks";
+import { startSyncScheduler } from "./syncScheduler";
 
 /** Loads what the first screen needs from the phone's storage. It makes no request. */
 export function loadStoredState() {
   return async (dispatch) => {
-    await Promise.all([
-      dispatch(loadPreferences()),
-      dispatch(loadRecords()),
-      dispatch(loadSavedScores()),
-    ]);
+    await dispatch(restoreSession());
+    await Promise.all([dispatch(loadPreferences()), dispatch(loadSavedScores())]);
   };
 }
 
@@ -20,6 +18,7 @@ export function startBackgroundTasks() {
     const stopFunctions = [
       dispatch(startConnectivityMonitor()),
       dispatch(startSavedScoreRefresh()),
+      dispatch(startSyncScheduler()),
     ];
     return () => stopFunctions.forEach((stopTask) => stopTask());
   };

@@ -10,6 +10,7 @@ export const colors = {
   bannerBackground: "#143F35",
   bannerBorder: "#0C2A23",
   bannerControl: "#24564A",
+  bannerChartBar: "#568F7C",
   bannerText: "#FFF8E7",
   bannerTextSecondary: "#BFD9CE",
   primary: {
