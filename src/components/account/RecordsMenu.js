@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 import { MenuList, MenuRow } from "@/components/MenuList";
 import { formatByteSize } from "@/helpers/format";
 import { selectRecordsById } from "@/store/recordsSlice";
+import { selectDownloadedByteSize } from "@/store/savedScoresSlice";
 
 function useRecordCount(type) {
   return useSelector((state) => Object.keys(selectRecordsById(state, type)).length);
@@ -11,7 +12,7 @@ function useRecordCount(type) {
 export function RecordsMenu() {
   const favouriteCount = useRecordCount("favourite");
   const presetCount = useRecordCount("metronomePreset");
-  const downloadedByteSize = 0;
+  const downloadedByteSize = useSelector(selectDownloadedByteSize);
   const rows = [
     { label: "My lessons", icon: "calendar", tone: "info", path: "/my-lessons" },
     {

@@ -2,7 +2,17 @@ import moment from "moment";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
-import { spacing } from "@/theme";
+import { colors, spacing } from "@/theme";
+
+function PageButton({ isEnabled, ...props }) {
+  return (
+    <IconButton
+      disabled={!isEnabled}
+      color={isEnabled ? colors.textPrimary : colors.borderStrong}
+      {...props}
+    />
+  );
+}
 
 /** Shows the dates that `weeks` cover, between buttons for the earlier and the later page. */
 export function WeekPager({ weeks, hasEarlier, hasLater, onEarlier, onLater }) {
@@ -10,21 +20,16 @@ export function WeekPager({ weeks, hasEarlier, hasLater, onEarlier, onLater }) {
   const lastDay = moment(weeks.at(-1).endAt).subtract(1, "second").format("D MMM YYYY");
   return (
     <View style={styles.row}>
-      <IconButton
+      <PageButton
         icon="arrow-back"
         label="Earlier weeks"
-        isDisabled={!hasEarlier}
+        isEnabled={hasEarlier}
         onPress={onEarlier}
       />
       <Text variant="label" align="center" aria-live="polite" style={styles.dates}>
         {`${firstDay} – ${lastDay}`}
       </Text>
-      <IconButton
-        icon="arrow-forward"
-        label="Later weeks"
-        isDisabled={!hasLater}
-        onPress={onLater}
-      />
+      <PageButton icon="arrow-forward" label="Later weeks" isEnabled={hasLater} onPress={onLater} />
     </View>
   );
 }
