@@ -1,4 +1,4 @@
-import { saveScore } from "../../src/modules/scores/repository.js";
+import { saveScore } from "../../src/modules/scores/editorRepository.js";
 import { buildSearchText } from "../../src/modules/scores/searchText.js";
 
 /** Inserts a score without pages. `fields` needs an `id`; the other fields have defaults. */
@@ -22,7 +22,6 @@ export async function insertScore(pool, fields) {
     fileName: `${fields.id}.abc`,
     inputHash: "",
     contentHash: "",
-    updatedAt: new Date("2027-01-01T00:00:00Z"),
     ...fields,
   };
   await saveScore(pool, { ...score, ...buildSearchText(score) });
