@@ -46,7 +46,7 @@ function createFingerOnString(name, pose, offset) {
   return createProfileFinger(name, pose, findRoot(getError, -24, 40));
 }
 
-function drawStrings({ getOffset, strokes }) {
+function drawStrings({ getOffset, strokes }, frame) {
   return STRING_NUMBERS.map((stringNumber) => {
     const offset = getOffset(stringNumber);
     const stroke = strokes.find(({ string, isActive }) => isActive && string === stringNumber);
@@ -55,8 +55,8 @@ function drawStrings({ getOffset, strokes }) {
     return [
       (stroke?.isFinished || stroke?.move === "both") && drawVibration(nut, bridge),
       drawString([nut, bridge], { stringNumber, isActive: Boolean(stroke) }),
-      drawString([bridge, addPoints(bridge, [40, 90])], { stringNumber }),
-      drawBridge(bridge, { scale: 0.5 }),
+      drawString([bridge, addPoints(bridge, [45, 90])], { stringNumber }),
+      !frame.isCompact && drawBridge(bridge, { scale: 0.5 }),
     ];
   });
 }
@@ -156,7 +156,7 @@ export function drawSideView(picture, frame) {
     camera.drawScene(
       drawBoard(NUT_Y),
       drawRail(NUT_Y - 9, 11),
-      drawStrings({ ...plan, getOffset }),
+      drawStrings({ ...plan, getOffset }, frame),
       plan.strokes
         .filter(({ isFinished }) => isFinished)
         .map(({ name, offset }) => drawFingerGhost(createFinger(name, offset))),
