@@ -86,6 +86,7 @@ export function createTransport({ audio, createPlayer }) {
     stopPlayback: () => endPlayback("requested"),
     isPlaying: () => claim !== null,
     getBeatSchedule: () => getPlayer().getBeatSchedule(),
+    getBeatPosition: () => getPlayer().getBeatPosition(),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,21 +1,27 @@
 import { useDispatch, useSelector } from "react-redux";
-import { DEFAULT_CLICK_SETTINGS } from "@/audio/clickSettings";
+import { DEFAULT_CLICK_SETTINGS, SUBDIVISION_OPTIONS } from "@/audio/clickSettings";
+import { CLICK_SOUND_IDS } from "@/audio/clickSounds";
 import { useServices } from "@/hooks/useServices";
 import { removeRecord, saveRecord, selectRecordsById } from "@/store/recordsSlice";
 
 const RECORD_TYPE = "metronomePreset";
-const PRESET_FIELDS = ["bpm", "beatsPerBar", "accentFirst", "subdivision", "sound"];
 
-/** Returns the fields of `source` that a preset stores, with defaults for the optional ones. */
+/** Returns the fields that a preset stores. A synced preset may hold values from a newer version. */
 export function getPresetSettings(source) {
-  return Object.fromEntries(
-    PRESET_FIELDS.map((field) => [field, source[field] ?? DEFAULT_CLICK_SETTINGS[field]]),
-  );
+  const { bpm, beatsPerBar, accentFirst, subdivision, sound } = source;
+  return {
+    bpm,
+    beatsPerBar,
+    accentFirst,
+    subdivision: SUBDIVISION_OPTIONS.includes(subdivision) ? subdivision : 1,
+    sound: CLICK_SOUND_IDS.includes(sound) ? sound : DEFAULT_CLICK_SETTINGS.sound,
+  };
 }
 
 export function isPresetApplied(preset, settings) {
-  const presetSettings = getPresetSettings(preset);
-  return PRESET_FIELDS.every((field) => presetSettings[field] === settings[field]);
+  return Object.entries(getPresetSettings(preset)).every(
+    ([field, value]) => settings[field] === value,
+  );
 }
 
 /** The current user's presets, slowest first. The two functions resolve to false on a failure. */

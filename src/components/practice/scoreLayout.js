@@ -1,0 +1,73 @@
+/** The number of the score's tallest lines that must fit, so that the next one can be read ahead. */
+const MIN_VISIBLE_LINE_COUNT = 2.4;
+const SCROLL_MARGIN = 12;
+
+/** A jump to a distant bar is shown this long before it is played, or for half a bar if less. */
+const JUMP_LEAD_SEC = 1.2;
+
+/** Stacks the pages in `viewport`, and returns their rectangles and those of the bars in points. */
+export function layOutScore({ pages, playback }, viewport) {
+  const getAspectRatio = (pageIndex) => pages[pageIndex].height / pages[pageIndex].width;
+  const tallestLine = Math.max(
+    ...playback.bars.map((bar) => bar.height * getAspectRatio(bar.pageIndex)),
+  );
+  const width = Math.min(viewport.width, viewport.height / (MIN_VISIBLE_LINE_COUNT * tallestLine));
+
+  let height = 0;
+  const pageRects = pages.map((_, pageIndex) => {
+    const rect = { left: 0, top: height, width, height: width * getAspectRatio(pageIndex) };
+    height += rect.height;
+    return rect;
+  });
+  const barRects = playback.bars.map((bar) => {
+    const page = pageRects[bar.pageIndex];
+    return {
+      left: bar.x * width,
+      top: page.top + bar.y * page.height,
+      width: bar.width * width,
+      height: bar.height * page.height,
+    };
+  });
+  return { width, height, pageRects, barRects };
+}
+
+/** Returns true once the bar that follows `position` matters more than the current one. */
+export function isBarEnding(position) {
+  "worklet";
+  const { beatIndex, beatFraction, beatCount, beatsPerSecond, startBeat, startTime, endTime } =
+    position;
+  const remainingSec =
+    endTime - startTime - (beatIndex + beatFraction - startBeat) / beatsPerSecond;
+  return remainingSec < Math.min(JUMP_LEAD_SEC, beatCount / beatsPerSecond / 2);
+}
+
+/** Returns the bar whose line is read next: the target of a jump, else the line below. */
+function findUpcomingBarIndex(bars, { barIndex, nextBarIndex }) {
+  const { lineIndex } = bars[barIndex];
+  if (nextBarIndex !== null && bars[nextBarIndex].lineIndex !== lineIndex) return nextBarIndex;
+  const belowIndex = bars.findIndex((bar) => bar.lineIndex > lineIndex);
+  return belowIndex === -1 ? barIndex : belowIndex;
+}
+
+/**
+ * Returns the scroll offset that shows the current line and the one that is read next, which is
+ * `scrollOffset` when both are in view. When they cannot both fit, the next one takes over as the
+ * bar ends.
+ */
+export function getFollowOffset({ bars, barRects, cursor, scrollOffset, viewportHeight }) {
+  const upcomingIndex = findUpcomingBarIndex(bars, cursor);
+  const getExtent = (barIndexes) => ({
+    top: Math.min(...barIndexes.map((index) => barRects[index].top)),
+    bottom: Math.max(...barIndexes.map((index) => barRects[index].top + barRects[index].height)),
+  });
+
+  let extent = getExtent([cursor.barIndex, upcomingIndex]);
+  if (extent.bottom - extent.top > viewportHeight) {
+    const isJumpDue = cursor.isEnding && upcomingIndex === cursor.nextBarIndex;
+    extent = getExtent([isJumpDue ? upcomingIndex : cursor.barIndex]);
+  }
+  if (extent.top >= scrollOffset && extent.bottom <= scrollOffset + viewportHeight) {
+    return scrollOffset;
+  }
+  return Math.max(0, extent.top - SCROLL_MARGIN, extent.bottom - viewportHeight);
+}
