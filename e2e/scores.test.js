@@ -27,13 +27,17 @@ async function openDeviceWithDownload(t) {
 
 test('acceptance check 1: searching "spring" lists only scores with it in the title or composer', async (t) => {
   const { page } = await openTestDevice(t, stack, { viewport: TALL_VIEWPORT });
-  const { rows } = await stack.pool.query("SELECT title FROM scores WHERE title || ' ' || composer ILIKE '%spring%'");
+  const { rows } = await stack.pool.query(
+    "SELECT title FROM scores WHERE title || ' ' || composer ILIKE '%spring%'",
+  );
   const jasmineRow = page.getByRole("button", { name: /^Jasmine Flower,/ });
   await jasmineRow.waitFor();
 
   await page.getByRole("searchbox").fill("spring");
   await jasmineRow.waitFor({ state: "hidden" });
-  await getScoreRows(page).nth(rows.length - 1).waitFor();
+  await getScoreRows(page)
+    .nth(rows.length - 1)
+    .waitFor();
 
   assert.ok(rows.length >= 2);
   assert.deepEqual(await getListedTitles(page), rows.map((row) => row.title).sort());
@@ -51,7 +55,9 @@ test("acceptance check 2: in airplane mode only the downloaded score is listed, 
 
   await getScoreRows(page).click();
   const pageImage = page.getByRole("img", { name: /^Jasmine Flower, page 1/ });
-  const imageWidth = await pageImage.evaluate((image) => image.decode().then(() => image.naturalWidth));
+  const imageWidth = await pageImage.evaluate((image) =>
+    image.decode().then(() => image.naturalWidth),
+  );
   assert.ok(imageWidth > 1000);
   assert.deepEqual(await findAccessibilityViolations(page), []);
 });
@@ -69,7 +75,9 @@ test("an unreachable server gives the same list as airplane mode", async (t) => 
 
 test("scrolling reaches the last score of the library", async (t) => {
   const { page } = await openTestDevice(t, stack);
-  const { rows } = await stack.pool.query("SELECT title FROM scores ORDER BY rank DESC, id DESC LIMIT 1");
+  const { rows } = await stack.pool.query(
+    "SELECT title FROM scores ORDER BY rank DESC, id DESC LIMIT 1",
+  );
   const lastRow = page.getByText(rows[0].title, { exact: true });
   await getScoreRows(page).first().hover();
 

@@ -17,7 +17,14 @@ async function searchOnline({ query, difficulties = [], keys = [], era }) {
   const scores = [];
   let cursor = null;
   do {
-    const parameters = { q: query, difficulty: difficulties, key: keys, limit: 100, ...(era && { era }), ...(cursor && { cursor }) };
+    const parameters = {
+      q: query,
+      difficulty: difficulties,
+      key: keys,
+      limit: 100,
+      ...(era && { era }),
+      ...(cursor && { cursor }),
+    };
     const page = (await stack.app.inject({ url: "/scores", query: parameters })).json();
     scores.push(...page.items);
     cursor = page.nextCursor;
@@ -29,12 +36,17 @@ const library = await searchOnline({ query: "" });
 const searchOffline = createScoreSearch(library);
 const getIds = (scores) => scores.map((score) => score.id);
 
-const texts = library.flatMap((score) => [score.title, score.titleChinese, score.titlePinyin, score.composer]).filter(Boolean);
+const texts = library
+  .flatMap((score) => [score.title, score.titleChinese, score.titlePinyin, score.composer])
+  .filter(Boolean);
 const fragment = fc
   .tuple(fc.constantFrom(...texts), fc.nat(6), fc.integer({ min: 1, max: 8 }))
   .map(([text, start, length]) => text.slice(start, start + length));
 const query = fc
-  .array(fc.oneof({ arbitrary: fragment, weight: 4 }, fc.constantFrom(" ", "\u3000", ...OPERATORS)), { maxLength: 3 })
+  .array(
+    fc.oneof({ arbitrary: fragment, weight: 4 }, fc.constantFrom(" ", "\u3000", ...OPERATORS)),
+    { maxLength: 3 },
+  )
   .map((parts) => parts.join(" "));
 const search = fc.record(
   {
@@ -47,7 +59,9 @@ const search = fc.record(
 );
 
 test("online and offline search return the same scores in the same order", async () => {
-  const examples = ["%", "a_b", "c|d", "e\\|f", "!g", "^h", "i$", "=j", "'k", "|"].map((text) => [{ query: text }]);
+  const examples = ["%", "a_b", "c|d", "e\\|f", "!g", "^h", "i$", "=j", "'k", "|"].map((text) => [
+    { query: text },
+  ]);
   await fc.assert(
     fc.asyncProperty(search, async (parameters) => {
       assert.deepEqual(getIds(searchOffline(parameters)), getIds(await searchOnline(parameters)));

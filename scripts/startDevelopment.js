@@ -25,7 +25,9 @@ async function assertPortIsFree(settingName, port) {
     await once(server.close(), "close");
   } catch (error) {
     const cause = error.code === "EADDRINUSE" ? "is in use" : `cannot be used (${error.code})`;
-    exitWithMessage(`Port ${port} ${cause}: stop the other program, or set ${settingName} in .env.`);
+    exitWithMessage(
+      `Port ${port} ${cause}: stop the other program, or set ${settingName} in .env.`,
+    );
   }
 }
 
@@ -59,8 +61,12 @@ function startBundlers({ lanAddress }) {
   startExpo(["--dev-client", "--lan", "--port", ports.METRO_PORT], {
     REACT_NATIVE_PACKAGER_HOSTNAME: process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? lanAddress,
   });
-  startExpo(["dev", "--web", "--localhost", "--port", ports.PREVIEW_PORT], { EXPO_PUBLIC_API_PORT: ports.PORT });
-  console.log(`Metro, for a development build on a phone: http://${lanAddress}:${ports.METRO_PORT}`);
+  startExpo(["dev", "--web", "--localhost", "--port", ports.PREVIEW_PORT], {
+    EXPO_PUBLIC_API_PORT: ports.PORT,
+  });
+  console.log(
+    `Metro, for a development build on a phone: http://${lanAddress}:${ports.METRO_PORT}`,
+  );
   console.log(`Browser preview: http://localhost:${ports.PREVIEW_PORT}`);
   console.log("Press Ctrl-C to stop.\n");
 }
@@ -73,4 +79,7 @@ for (const [settingName, port] of Object.entries(ports)) await assertPortIsFree(
 process.on("SIGINT", stopChildren);
 process.on("SIGTERM", stopChildren);
 // The server sends one message, once it is listening.
-startChild(["server/dev/index.js"], { stdio: ["ignore", "inherit", "inherit", "ipc"] }).once("message", startBundlers);
+startChild(["server/dev/index.js"], { stdio: ["ignore", "inherit", "inherit", "ipc"] }).once(
+  "message",
+  startBundlers,
+);

@@ -85,7 +85,9 @@ async function captureFirstLaunch({ page, context, openApp, setServerUnreachable
   await page.getByRole("progressbar").waitFor();
   await captureScreen("scores-loading");
 
-  await context.route(SCORE_LIST_URL, (route) => route.fulfill({ status: 500, json: { code: "internal_error" } }));
+  await context.route(SCORE_LIST_URL, (route) =>
+    route.fulfill({ status: 500, json: { code: "internal_error" } }),
+  );
   await openApp("/");
   await page.getByText("That didn’t load").waitFor();
   await captureScreen("scores-error");

@@ -5,7 +5,9 @@ export async function captureScreens({ createDevice }) {
   await captureScreen("not-found");
 
   // A list item without its fields causes a render error.
-  await context.route(/\/scores$/, (route) => route.fulfill({ json: { items: [null], nextCursor: null } }));
+  await context.route(/\/scores$/, (route) =>
+    route.fulfill({ json: { items: [null], nextCursor: null } }),
+  );
   await openApp("/");
   await page.getByText("Something went wrong").waitFor();
   await captureScreen("recovery");
