@@ -17,6 +17,9 @@ const MARKINGS = [
 const RHYTHMS = [["2"], ["1", "1"], ["3/2", "/2"], ["/2", "/2", "/2", "/2"], ["/4", "/4", "3/2"]];
 const TWO_BEAT_RHYTHMS = [["4"], ["3", "1"], ["1", "2", "1"], ["5/2", "3/2"]];
 
+/** Long enough for its ties to cross barlines and a line break. */
+const TIED_OPENING = `${"D4-|".repeat(6)}D4|`;
+
 const noteArbitrary = fc.record({
   pitches: fc.oneof(
     { weight: 4, arbitrary: fc.subarray(OPEN_PITCHES, { minLength: 1, maxLength: 1 }) },
@@ -106,7 +109,7 @@ export const abcArbitrary = fc
   })
   .chain(({ handCount, sectionCount, barlines, titleChinese }) => {
     const sections = Array(sectionCount).fill(createSectionArbitrary(barlines));
-    const hand = fc.tuple(...sections).map((texts) => `D4| ${texts.join("\n")}`);
+    const hand = fc.tuple(...sections).map((texts) => `${TIED_OPENING} ${texts.join("\n")}`);
     return fc.tuple(...Array(handCount).fill(hand)).map((hands) =>
       createAbc(hands.map((music, index) => `V:${index + 1}\n${music}`).join("\n"), {
         metre: "2/4",

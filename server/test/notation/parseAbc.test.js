@@ -101,6 +101,7 @@ const REFUSALS = [
   ["a glissando into nothing", '"^gua-zou"D8|]', 1, /followed by a note/],
   ["a tie between different pitches", "D8|D4- E4|]", 2, /tie from D4/],
   ["an unclosed slur", "D8|(D4 E4|]", 2, /slur/],
+  ["deeply nested slurs", "((((D4 E4))))|]", 1, /more than 3 slurs/],
   ["an unclosed repeat", "D8|:D8|]", 2, /no closing repeat/],
   ["an unreachable ending", "|:D8|1 E8:|3 F8|]", 3, /ending 3/],
   ["a key change", "D8|[K:G] D8|]", 2, /key changes/],
@@ -115,6 +116,7 @@ const REFUSALS = [
   ["lyrics", "D8|]\nw: la", null, /lyrics/],
   ["a second tune", "D8|]\n\nX:2\nK:D\nD8|]", null, /several tunes/],
   ["a transposing voice", "V:1 transpose=2\nD8|]", null, /sounding pitches/],
+  ["an overlong direction", `"_${"a".repeat(121)}"D8|]`, 1, /more than 120 characters/],
   ["a tune of rests", "z8|]", null, /no notes/],
   ["too many bars", "D8|Z99999|]", null, /more than 600 bars/],
 ];
@@ -137,4 +139,10 @@ test("refuses a tonic that is not the key note", () => {
   const header = "%%yanzhu:tonic G3";
 
   assert.throws(() => parseMusic("D8|]", { header }), matchProblem(null, /tonic must be D2 to D5/));
+});
+
+test("leaks no marking from a malformed tune into the next one", () => {
+  assert.throws(() => parseMusic('D4 "^tuo"[]-|]'), matchProblem(null, /invalid ABC/));
+
+  assert.deepEqual(listNotes("D8|]")[0].techniqueIds, []);
 });

@@ -9,10 +9,20 @@ import { VoiceReader } from "./voiceReader.js";
 const MAX_TEXT_LENGTH = 200_000;
 const WARNING_PATTERN = /^Music Line:(\d+):(\d+): (.*?): {2}.*<span[^>]*>(.*?)<\/span>/s;
 
+function parseTune(source) {
+  try {
+    return abcjs.parseOnly(source)[0];
+  } catch {
+    // abcjs holds the unfinished note in module state; a barline clears it for the next tune.
+    abcjs.parseOnly("K:C\n|");
+    throw createFileError("invalid ABC: a chord or field in brackets is empty or malformed");
+  }
+}
+
 function readVoice(header, music, voiceIndex) {
   // The closing barline makes abcjs emit an unfinished last bar and markings that have no note.
   const source = `${header}${music} |`;
-  const [tune] = abcjs.parseOnly(source);
+  const tune = parseTune(source);
   const reader = new VoiceReader(source);
   const { tempo } = tune.metaText;
   // The words of the header's tempo are printed once, with the first voice.

@@ -35,7 +35,10 @@ function drawChineseTitle(text) {
   const [, name, remark] = /^(.+?)\s*[(（](.+)[)）]$/.exec(text) ?? [];
   if (name) {
     const nameShape = drawText("title", name, { size: BRUSH_TITLE_SIZE });
-    const remarkShape = drawText("title", `(${remark})`, { size: 13, font: "regular" });
+    const remarkShape = drawText("title", `(${remark.replaceAll("，", ", ")})`, {
+      size: 13,
+      font: "regular",
+    });
     const shapes = [
       nameShape,
       ...alignShapes([remarkShape], { left: getBounds([nameShape]).right + 5 }),

@@ -14,8 +14,8 @@ const FINGERING_Y = -DIGIT_HEIGHT - 7.5;
 function getSpanExtent({ startIndex, endIndex, openSide }, cells, rowWidth) {
   const startX = cells[startIndex - cells[0].index]?.x;
   const endX = cells[endIndex - cells[0].index]?.x;
-  const left = startX === undefined ? 0 : startX + ARC_INSET;
-  const right = endX === undefined ? rowWidth : endX - ARC_INSET;
+  const left = (startX ?? 0) + ARC_INSET;
+  const right = (endX ?? rowWidth) - ARC_INSET;
   if (openSide === "start") return { left: right - OPEN_TIE_WIDTH, right };
   if (openSide === "end") return { left, right: left + OPEN_TIE_WIDTH };
   return { left, right };

@@ -2,7 +2,7 @@ import { NotationError } from "../notationError.js";
 import { checkBarLengths, numberBars } from "./barLengths.js";
 import { checkEvents } from "./eventChecks.js";
 import { resolveKey } from "./keys.js";
-import { assertBarCounts, MAX_EVENTS_PER_BAR } from "./limits.js";
+import { assertBarCounts, MAX_DIRECTIONS_PER_BAR, MAX_EVENTS_PER_BAR } from "./limits.js";
 import { formatMetre, getBeatQuarters, isSupportedMetre } from "./metres.js";
 import { isRest } from "./model.js";
 import { checkRepeats, getBarOrder, markEndings } from "./repeats.js";
@@ -48,6 +48,9 @@ function getStructuralProblem({ metre, hands }) {
   if (!isSupportedMetre(metre)) return `metre ${formatMetre(metre)} is not supported`;
   if (hands.some((events) => events.length > MAX_EVENTS_PER_BAR)) {
     return `the bar has more than ${MAX_EVENTS_PER_BAR} notes in one hand`;
+  }
+  if (hands.flat().flatMap((event) => event.directions).length > MAX_DIRECTIONS_PER_BAR) {
+    return `the bar has more than ${MAX_DIRECTIONS_PER_BAR} dynamics and words`;
   }
 }
 

@@ -1,11 +1,9 @@
 import { CHORD_TECHNIQUE_IDS, PITCH_TECHNIQUE_IDS } from "../techniques.js";
 import { findStringMidi, getStringMidiNotes } from "../tunings.js";
+import { MAX_CHORD_SIZE, MAX_GRACE_COUNT, MAX_SLUR_DEPTH } from "./limits.js";
 import { getWrittenTicks, isRest, SHORTEST_NOTE_TICKS, sumTicks } from "./model.js";
 import { hasPitch, listPerformedEvents } from "./performance.js";
 import { formatPitch } from "./pitches.js";
-
-const MAX_CHORD_SIZE = 4;
-const MAX_GRACE_COUNT = 8;
 
 function* listPitchProblems(event, key) {
   const midis = event.pitches.map((pitch) => pitch.midi);
@@ -87,6 +85,10 @@ function checkSlurs(bars, handIndex) {
       const unmatchedEndCount = Math.max(0, slurEndCount - startBars.length);
       startBars.length -= slurEndCount - unmatchedEndCount;
       for (let count = unmatchedEndCount; count < slurStartCount; count += 1) startBars.push(bar);
+      if (startBars.length > MAX_SLUR_DEPTH) {
+        bar.problems.push(`more than ${MAX_SLUR_DEPTH} slurs are open at once`);
+        return;
+      }
     }
   }
   for (const bar of startBars) bar.problems.push("the slur that starts here has no end");

@@ -3,6 +3,11 @@ import { HAND_NAMES } from "./model.js";
 
 export const MAX_BAR_COUNT = 600;
 export const MAX_EVENTS_PER_BAR = 64;
+export const MAX_CHORD_SIZE = 4;
+export const MAX_GRACE_COUNT = 8;
+export const MAX_SLUR_DEPTH = 3;
+export const MAX_DIRECTION_LENGTH = 120;
+export const MAX_DIRECTIONS_PER_BAR = 16;
 
 export function assertHandCount(handCount) {
   if (handCount > HAND_NAMES.length) {

@@ -1,3 +1,5 @@
+import { MAX_DIRECTION_LENGTH } from "./limits.js";
+
 const TEXT_FIELDS = [
   "id",
   "title-chinese",
@@ -52,7 +54,9 @@ export function collapseWhitespace(text) {
 export function addDirection(event, bar, text) {
   const direction = collapseWhitespace(text);
   if (JUMP_PATTERN.test(direction)) bar.problems.push(REFUSALS.jump);
-  else if (direction) event.directions.push(direction);
+  else if (direction.length > MAX_DIRECTION_LENGTH) {
+    bar.problems.push(`a direction has more than ${MAX_DIRECTION_LENGTH} characters`);
+  } else if (direction) event.directions.push(direction);
 }
 
 /** Parses "1", "1, 2" or "1-3" into the list of passes. */
