@@ -25,10 +25,17 @@ export class ConfigError extends Error {}
 /** Validates the named environment variables. A setting without a default is required. */
 export function readSettings(settingNames, environment = process.env) {
   const properties = Object.fromEntries(settingNames.map((name) => [name, SETTING_SCHEMAS[name]]));
-  const required = settingNames.filter((name) => !("default" in properties[name]));
+  const missingNames = settingNames.filter(
+    (name) => !("default" in properties[name]) && !environment[name],
+  );
+  if (missingNames.length > 0) {
+    throw new ConfigError(
+      `Missing settings: set the environment variables ${missingNames.join(", ")}`,
+    );
+  }
   try {
     return envSchema({
-      schema: { type: "object", properties, required },
+      schema: { type: "object", properties },
       data: environment,
       env: false,
     });
@@ -37,7 +44,7 @@ export function readSettings(settingNames, environment = process.env) {
   }
 }
 
-/** Returns the production configuration, or throws a ConfigError that names every invalid setting. */
+/** Returns the production configuration, or throws a ConfigError that names the missing or invalid settings. */
 export function readConfig(environment = process.env) {
   const settings = readSettings(Object.keys(SETTING_SCHEMAS), environment);
   return {

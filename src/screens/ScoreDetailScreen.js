@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { Button } from "@/components/Button";
+import { ListenButton } from "@/components/practice/ListenButton";
 import { ScoreActions } from "@/components/scores/ScoreActions";
 import { ScoreCredits } from "@/components/scores/ScoreCredits";
 import { ScoreHeading } from "@/components/scores/ScoreHeading";
@@ -29,6 +30,7 @@ export function ScoreDetailScreen() {
   );
   const footer = score && (
     <View style={styles.actions}>
+      <ListenButton score={score} style={styles.listen} />
       <Button
         label="Practise"
         icon="play"
@@ -56,6 +58,7 @@ export function ScoreDetailScreen() {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", gap: 10 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
+  listen: { flexGrow: 1 },
   practise: { flexGrow: 3 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { ErrorState } from "@/components/ErrorState";
 import { Notice } from "@/components/Notice";
+import { ContinuePractisingCard } from "@/components/practice/ContinuePractisingCard";
 import { FilterBar } from "@/components/scores/FilterBar";
 import { NoScoresState } from "@/components/scores/NoScoresState";
 import { EMPTY_FILTERS, hasActiveFilters } from "@/components/scores/scoreFilters";
@@ -68,6 +69,7 @@ export function ScoresScreen() {
           message="Still connecting. Showing downloads and favourites for now."
         />
       )}
+      {!hasQuery && !hasFilters && <ContinuePractisingCard />}
     </View>
   );
 
