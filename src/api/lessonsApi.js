@@ -1,0 +1,74 @@
+import { listCachedLessons, replaceCachedLessons } from "@/database/lessonsRepository";
+import { downloadLessonImages, listLessonImagePaths } from "@/helpers/lessonImages";
+import { api } from "./api";
+
+/** @typedef {import("./schema").components["schemas"]["TechniqueLesson"]} TechniqueLesson */
+
+const PAGE_LIMIT = 100;
+
+/** Converts a rejection of the phone's storage to a query error. */
+async function runStorageQuery(callback) {
+  try {
+    return { data: await callback() };
+  } catch (error) {
+    return { error: { code: "storage_failed", message: error.message } };
+  }
+}
+
+/** @returns {Promise<{ data: TechniqueLesson[] } | { error: object }>} */
+async function fetchAllLessons(sendQuery) {
+  const lessons = [];
+  let cursor;
+  do {
+    const { data, error } = await sendQuery({
+      url: "/lessons",
+      params: { limit: PAGE_LIMIT, cursor },
+    });
+    if (error) return { error };
+    lessons.push(...data.items);
+    cursor = data.nextCursor;
+  } while (cursor);
+  return { data: lessons };
+}
+
+const lessonsApi = api.enhanceEndpoints({ addTagTypes: ["LessonImages"] }).injectEndpoints({
+  endpoints: (build) => ({
+    getLessons: build.query({
+      queryFn: (argument, queryApi, options, sendQuery) => fetchAllLessons(sendQuery),
+      keepUnusedDataFor: Infinity,
+    }),
+
+    getCachedLessons: build.query({
+      queryFn: (argument, { extra }) => runStorageQuery(() => listCachedLessons(extra.database)),
+      keepUnusedDataFor: Infinity,
+    }),
+
+    getLessonImagePaths: build.query({
+      queryFn: (argument, { extra }) => runStorageQuery(() => listLessonImagePaths(extra.files)),
+      providesTags: ["LessonImages"],
+      keepUnusedDataFor: Infinity,
+    }),
+
+    // A query rather than a mutation, so that screens share one run and a reconnection resumes it.
+    cacheLessons: build.query({
+      async queryFn(lessons, { extra, dispatch }) {
+        const result = await runStorageQuery(async () => {
+          await replaceCachedLessons(extra.database, lessons);
+          await downloadLessonImages(extra, lessons);
+          return true;
+        });
+        dispatch(api.util.invalidateTags(["LessonImages"]));
+        return result;
+      },
+      serializeQueryArgs: ({ queryArgs }) => queryArgs.map(({ id, updatedAt }) => [id, updatedAt]),
+      keepUnusedDataFor: Infinity,
+    }),
+  }),
+});
+
+export const {
+  useCacheLessonsQuery,
+  useGetCachedLessonsQuery,
+  useGetLessonImagePathsQuery,
+  useGetLessonsQuery,
+} = lessonsApi;
