@@ -2,11 +2,17 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "@/theme";
-import { Text } from "../Text";
+import { Icon } from "../Icon";
 import { LESSON_CATEGORIES } from "./lessonNames";
 import { useLessonImageUri } from "./useLessonImageUri";
 
-/** A tile with the technique's sign as scores print it, or else the name's first character. */
+const BASICS_ICONS = new Map([
+  ["posture", "body"],
+  ["picks", "finger-print"],
+  ["reading", "musical-notes"],
+]);
+
+/** A tile with the technique's sign as scores print it, or else an icon. */
 export function LessonSymbol({ lesson, size }) {
   const uri = useLessonImageUri(lesson.symbolImageUrl);
   const [failedUri, setFailedUri] = useState();
@@ -15,11 +21,9 @@ export function LessonSymbol({ lesson, size }) {
   return (
     <View aria-hidden style={[styles.tile, shape]}>
       {lesson.symbolImageUrl && uri !== failedUri ? (
-        <Image source={uri} alt="" style={styles.image} onError={() => setFailedUri(uri)} />
+        <Image source={uri} style={styles.image} onError={() => setFailedUri(uri)} />
       ) : (
-        <Text variant="heading" color={onTint} allowFontScaling={false}>
-          {lesson.titleChinese[0]}
-        </Text>
+        <Icon name={BASICS_ICONS.get(lesson.id) ?? "hand-right"} size={size / 2} color={onTint} />
       )}
     </View>
   );

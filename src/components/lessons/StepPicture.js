@@ -33,7 +33,7 @@ export function StepPicture({ step }) {
   return (
     <Image
       source={uri}
-      alt={step.altText}
+      accessibilityLabel={step.altText}
       accessible
       loading="eager"
       style={styles.picture}
