@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { Button } from "@/components/Button";
+import { TechniqueLinks } from "@/components/lessons/TechniqueLinks";
 import { ListenButton } from "@/components/practice/ListenButton";
 import { ScoreActions } from "@/components/scores/ScoreActions";
 import { ScoreCredits } from "@/components/scores/ScoreCredits";
@@ -52,6 +53,7 @@ export function ScoreDetailScreen() {
       )}
       {error && <ScoreUnavailableState error={error} onRetry={refetch} />}
       {score && <ScorePages score={score} pageUris={pageUris} />}
+      {summary && <TechniqueLinks techniqueIds={summary.techniqueIds} />}
       {score && <ScoreCredits score={score} />}
     </Screen>
   );

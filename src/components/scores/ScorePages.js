@@ -9,7 +9,7 @@ import { Text } from "../Text";
 import { PageImage } from "./PageImage";
 import { PageStepper } from "./PageStepper";
 
-/** One page at a time. A pinch magnifies it; a double tap or the button opens the full-screen viewer. */
+/** One page at a time. A pinch magnifies it; a tap or the button opens the full-screen viewer. */
 export function ScorePages({ score, pageUris }) {
   const [requestedIndex, setRequestedIndex] = useState(0);
   const [width, setWidth] = useState(0);
@@ -22,7 +22,7 @@ export function ScorePages({ score, pageUris }) {
   return (
     <Card style={styles.card}>
       <View style={styles.page} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        <SnapbackZoom minScale={1} maxScale={4} onDoubleTap={openViewer}>
+        <SnapbackZoom minScale={1} maxScale={4} onTap={openViewer}>
           <PageImage
             uri={pageUris[pageIndex]}
             label={`${score.title}, page ${pageIndex + 1} of ${pageCount}`}
@@ -40,7 +40,7 @@ export function ScorePages({ score, pageUris }) {
           />
         ) : (
           <Text variant="caption" color={colors.textSecondary} style={styles.hint}>
-            Pinch to zoom
+            Pinch to zoom, or tap for full screen
           </Text>
         )}
         <IconButton icon="expand" label="View full screen" onPress={openViewer} />
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   stepper: { gap: spacing.sm },
-  hint: { paddingLeft: spacing.xs },
+  hint: { flex: 1, paddingLeft: spacing.xs },
 });

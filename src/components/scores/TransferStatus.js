@@ -17,7 +17,7 @@ export function TransferStatus({ score }) {
     <Card style={styles.card}>
       <View style={styles.status}>
         <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-          {score.title}
+          {isDownloading ? `Downloading ${score.title}` : score.title}
         </Text>
         {isDownloading ? (
           <ProgressBar label="Download progress" progress={progress} />
