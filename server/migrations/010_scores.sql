@@ -37,15 +37,32 @@ CREATE TABLE score_details (
 
 CREATE INDEX score_details_input_hash_index ON score_details (input_hash);
 
--- Every substring of one or two characters. Trigrams would miss short and Chinese queries.
-CREATE FUNCTION get_ngrams(search_text text) RETURNS text[]
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE COST 10000
-RETURN string_to_array(search_text, NULL) || ARRAY(
-  SELECT substr(search_text, generate_series(1, length(search_text) - 1), 2)
-);
-
-CREATE INDEX scores_order_index ON scores (rank, id) WHERE withdrawn_at IS NULL;
+-- Every substring of one to three characters within a word, after `prefix`. pg_trgm would miss
+-- queries of one or two characters, which most Chinese ones are. As a set-returning SQL query, this
+-- function would be JIT-compiled on every call.
+CREATE FUNCTION get_ngrams(prefix text, search_text text) RETURNS tsvector
+LANGUAGE plpgsql IMMUTABLE STRICT AS $$
+DECLARE
+  ngrams text[] := '{}';
+  word text;
+BEGIN
+  FOREACH word IN ARRAY string_to_array(search_text, ' ') LOOP
+    FOR start_index IN 1..length(word) LOOP
+      ngrams := ngrams || ARRAY[
+        prefix || substr(word, start_index, 1),
+        prefix || substr(word, start_index, 2),
+        prefix || substr(word, start_index, 3)
+      ];
+    END LOOP;
+  END LOOP;
+  RETURN array_to_tsvector(ngrams);
+END $$;
 
 CREATE INDEX scores_ngrams_index ON scores
-USING gin (get_ngrams(title_search_text), get_ngrams(composer_search_text))
-WITH (fastupdate = off) WHERE withdrawn_at IS NULL;
+USING gin ((get_ngrams('t', title_search_text) || get_ngrams('c', composer_search_text)))
+WITH (fastupdate = off);
+
+-- Includes every column that a search tests, so that a scan in library order reads no table row.
+CREATE INDEX scores_order_index ON scores (rank, id)
+INCLUDE (title_search_text, composer_search_text, difficulty, era, key, kind, technique_ids)
+WHERE withdrawn_at IS NULL;

@@ -9,12 +9,24 @@ import {
 } from "../modules/scores/editorRepository.js";
 import { buildSearchText } from "../modules/scores/searchText.js";
 import { ImportError } from "./ImportError.js";
+import { MAX_SEARCH_TEXT_BYTES } from "./limits.js";
+
+function buildBoundedSearchText(metadata) {
+  const searchText = buildSearchText(metadata);
+  const byteCount = Buffer.byteLength(Object.values(searchText).join(""));
+  if (byteCount > MAX_SEARCH_TEXT_BYTES) {
+    throw new ImportError(
+      `the spellings of title and composer have ${byteCount} bytes; the limit is ${MAX_SEARCH_TEXT_BYTES}`,
+    );
+  }
+  return searchText;
+}
 
 function createScoreRecord(metadata, { cover, pages, ...music }) {
   const { transposeToKey, ...fields } = metadata;
   const record = {
     ...fields,
-    ...buildSearchText(metadata),
+    ...buildBoundedSearchText(metadata),
     ...music,
     pages: pages.map(({ width, height, data }) => ({ width, height, byteSize: data.length })),
   };
@@ -37,9 +49,9 @@ function getImportStatus(storedImport, record, { fileName, replace }) {
 
 /** Stores a rendered score and its images in one transaction. Returns `{ status, isWithdrawn }`. */
 export async function publishScore({ pool, dryRun, replace }, { input, metadata, rendering }) {
-  if (dryRun && !pool) return { status: "valid" };
   const { fileName, inputHash } = input;
   const record = createScoreRecord(metadata, rendering);
+  if (dryRun && !pool) return { status: "valid" };
 
   return runInTransaction(pool, async (client) => {
     await lockScoreId(client, record.id);

@@ -1,31 +1,79 @@
 import { createCursorDecoder, createPage } from "../../http/paging.js";
 import { SUMMARY_COLUMNS } from "./repository.js";
 import { RANK_SCHEMA, SCORE_ID_SCHEMA } from "./schemas.js";
+import {
+  buildMatchCondition,
+  buildNgramQuery,
+  COMPOSER_TIER,
+  TITLE_TIER,
+} from "./searchConditions.js";
 import { getSearchTerms } from "./searchTerms.js";
 
-const decodeCursor = createCursorDecoder([{ enum: [0, 1] }, RANK_SCHEMA, SCORE_ID_SCHEMA]);
+/** The most rows that a search reads in library order before it uses the n-gram index. */
+export const SCAN_ROW_LIMIT = 1000;
 
-export async function searchScores(pool, { q = "", limit, cursor, ...filters }) {
+const BEFORE_FIRST_ROW = [-1, ""];
+
+const decodeCursor = createCursorDecoder([
+  { enum: [TITLE_TIER, COMPOSER_TIER] },
+  RANK_SCHEMA,
+  SCORE_ID_SCHEMA,
+]);
+
+/**
+ * Returns an SQL expression for the ids of the next `search.rowLimit` matches in one tier.
+ *
+ * A common term fills a page from the next rows in library order, and a rare term has few rows in
+ * the n-gram index. PostgreSQL cannot estimate which a term is, so the expression tries a bounded
+ * scan first, and reads the index only when that scan neither fills the page nor reaches the end.
+ */
+function buildMatchingIds(search, bindValue) {
+  const [rank, id] = search.after.map(bindValue);
+  const rowLimit = bindValue(search.rowLimit);
+  const matchCondition = buildMatchCondition(search, bindValue);
+  const remainingRows = `
+    SELECT * FROM scores WHERE withdrawn_at IS NULL AND (rank, id) > (${rank}, ${id})`;
+  const selectIds = (candidateRows) => `ARRAY(
+    SELECT id FROM (${candidateRows}) AS candidates
+    WHERE ${matchCondition} ORDER BY rank, id LIMIT ${rowLimit})`;
+  if (search.terms.length === 0 || search.filters.id) return selectIds(remainingRows);
+
+  const nextRows = `${remainingRows} ORDER BY rank, id LIMIT ${SCAN_ROW_LIMIT}`;
+  const rowAfterScan = `${remainingRows} ORDER BY rank, id OFFSET ${SCAN_ROW_LIMIT} LIMIT 1`;
+  // OFFSET 0 hides the outer ORDER BY, for which the planner would prefer the order index.
+  const indexedRows = `${remainingRows}
+    AND get_ngrams('t', title_search_text) || get_ngrams('c', composer_search_text)
+      @@ ${bindValue(buildNgramQuery(search))}::tsquery OFFSET 0`;
+  return `(
+    SELECT CASE WHEN cardinality(scanned_ids) = ${rowLimit} OR NOT EXISTS (${rowAfterScan})
+      THEN scanned_ids ELSE ${selectIds(indexedRows)} END
+    FROM (SELECT ${selectIds(nextRows)} AS scanned_ids OFFSET 0) AS scan)`;
+}
+
+async function findTierMatches(pool, search) {
+  const values = [];
+  const matchingIds = buildMatchingIds(search, (value) => `$${values.push(value)}`);
   const { rows } = await pool.query(
-    `SELECT ${SUMMARY_COLUMNS}, tier FROM scores,
-       LATERAL (SELECT (NOT title_search_text LIKE ALL ($1))::integer AS tier) AS ranking
-     WHERE withdrawn_at IS NULL AND title_search_text || ' ' || composer_search_text LIKE ALL ($1)
-       AND (tier, rank, id) > ($2, $3, $4)
-       AND ($5::integer[] IS NULL OR difficulty = ANY ($5)) AND ($6::text IS NULL OR era = $6)
-       AND ($7::text[] IS NULL OR key = ANY ($7)) AND ($8::text IS NULL OR kind = $8)
-       AND ($9::text IS NULL OR $9 = ANY (technique_ids)) AND ($10::text[] IS NULL OR id = ANY ($10))
-     ORDER BY tier, rank, id LIMIT $11`,
-    [
-      getSearchTerms(q).map((term) => `%${term.replace(/[\\%_]/g, "\\$&")}%`),
-      ...(cursor ? decodeCursor(cursor) : [0, -1, ""]),
-      filters.difficulty,
-      filters.era,
-      filters.key,
-      filters.kind,
-      filters.techniqueId,
-      filters.id,
-      limit + 1,
-    ],
+    `SELECT ${SUMMARY_COLUMNS}, ${search.tier} AS tier
+     FROM scores WHERE id = ANY (${matchingIds}::text[]) ORDER BY rank, id`,
+    values,
   );
+  return rows;
+}
+
+/** Returns one page of the published scores that contain every term of `q` and pass `filters`. */
+export async function searchScores(pool, { q = "", limit, cursor, ...filters }) {
+  const terms = getSearchTerms(q);
+  const [firstTier, ...cursorRow] = cursor
+    ? decodeCursor(cursor)
+    : [TITLE_TIER, ...BEFORE_FIRST_ROW];
+  const lastTier = terms.length === 0 ? TITLE_TIER : COMPOSER_TIER;
+
+  const rows = [];
+  for (let tier = firstTier; tier <= lastTier && rows.length <= limit; tier += 1) {
+    const after = tier === firstTier ? cursorRow : BEFORE_FIRST_ROW;
+    const rowLimit = limit + 1 - rows.length;
+    rows.push(...(await findTierMatches(pool, { terms, filters, tier, after, rowLimit })));
+  }
   return createPage(rows, limit, (row) => [row.tier, row.rank, row.id]);
 }

@@ -5,6 +5,7 @@ const convertToSimplified = Converter({ from: "tw", to: "cn" });
 const TRADITIONAL_CONVERTERS = ["tw", "hk", "t"].map((to) => Converter({ from: "cn", to }));
 
 function getChineseSpellings(text) {
+  if (!/\p{Script=Han}/u.test(text)) return [text];
   const simplifiedText = convertToSimplified(text);
   return [
     text,
