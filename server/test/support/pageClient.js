@@ -57,7 +57,7 @@ async function submitAuthorizationForm(app, path, fields, options) {
     });
   }
 
-  return { response, exchangeCode };
+  return { response, codeVerifier, exchangeCode };
 }
 
 export function submitSignIn(app, { email, password = TEST_PASSWORD }, options) {

@@ -1,0 +1,132 @@
+import { randomUUID } from "node:crypto";
+import { DAY_MS } from "../../server/src/durations.js";
+import {
+  createAuthorizationRequest,
+  getMailLinks,
+  submitPageForm,
+  submitSignUp,
+} from "../../server/test/support/pageClient.js";
+import { createAccount, signIn } from "../support/signIn.js";
+
+const SCORES = [
+  ["jasmine-flower", "Jasmine Flower"],
+  ["moonlit-river-in-spring", "Moonlit River in Spring"],
+  [
+    "colourful-clouds-chasing-the-moon-concert",
+    "Colourful Clouds Chasing the Moon (concert version)",
+  ],
+  [null, null],
+];
+
+function createPracticeWrites() {
+  return Array.from({ length: 40 }, (_, index) => {
+    const [scoreId, scoreTitle] = SCORES[(index * index + (index >> 2)) % SCORES.length];
+    const startedAt = new Date(Date.now() - index ** 1.2 * DAY_MS).toISOString();
+    const data = {
+      scoreId,
+      scoreTitle,
+      startedAt,
+      durationSec: 600 + ((index * 457) % 1500),
+      bpm: 60,
+    };
+    return { writeId: randomUUID(), type: "practiceSession", id: randomUUID(), data };
+  });
+}
+
+async function captureServerPages(stack, { page, captureScreen }) {
+  const { query } = createAuthorizationRequest();
+  const submitForm = () => page.locator("[type=submit]").click();
+  async function capturePath(path, name) {
+    await page.goto(stack.publicUrl + path);
+    await captureScreen(`accounts-page-${name}`);
+  }
+
+  await capturePath(`/auth/authorize?${query}`, "sign-in");
+  await capturePath(`/auth/birth-year?${query}`, "birth-year");
+  await page.getByLabel("Birth year").fill("1990");
+  await submitForm();
+  await page.getByLabel("Display name").fill("Mei");
+  await page.getByLabel("E-mail").fill("mei@example");
+  await page.getByLabel("Password").fill("short");
+  await submitForm();
+  await page.getByText("Use 8 to 128 characters").waitFor();
+  await captureScreen("accounts-page-sign-up-errors");
+
+  const parentEmail = "parent@example.com";
+  await submitSignUp(stack.app, { birthYear: 2018, username: "lily", parentEmail });
+  await capturePath(getMailLinks(stack.app, parentEmail)[0], "parental-consent");
+  await capturePath(`/auth/forgot-password?${query}`, "forgot-password");
+  await submitPageForm(stack.app, "/auth/forgot-password", { email: "oliver@example.com" });
+  await capturePath(getMailLinks(stack.app, "oliver@example.com")[0], "reset-password");
+  await capturePath("/delete-account", "delete-account");
+  await capturePath("/privacy", "privacy");
+}
+
+export async function captureScreens({ stack, createDevice }) {
+  const device = await createDevice();
+  const { page, openApp, captureScreen } = device;
+  const pressButton = (name) => page.getByRole("button", { name }).click();
+  async function captureWithText(text, name) {
+    await page.getByText(text).last().waitFor();
+    await captureScreen(`accounts-${name}`);
+  }
+
+  await openApp("/profile");
+  await captureWithText("You’re not signed in", "signed-out");
+  await openApp("/me");
+  await captureWithText("This week", "guest");
+  await pressButton("Practice history");
+  await captureWithText("No practice yet", "history-empty");
+  await pressButton("Back");
+  await pressButton("Privacy and credits");
+  await captureWithText("No adverts", "privacy");
+
+  const account = await createAccount(stack, { displayName: "Xiaoyu", birthYear: 2016 });
+  await account.client.put("/me/records", { writes: createPracticeWrites() });
+  await signIn(device, account);
+  await captureWithText("This week", "me");
+  await pressButton("Practice history");
+  await captureWithText("All time, by score", "history");
+  await pressButton(/^Jasmine Flower, \d/);
+  await captureWithText("at 60 BPM", "history-sessions");
+  await pressButton("Close");
+  await pressButton("Back");
+
+  await pressButton(/^Profile/);
+  await page.getByLabel("Birth year").fill("20");
+  await pressButton("Save");
+  await captureWithText("Enter a year", "profile-error");
+  await page.getByLabel("Birth year").fill("2001");
+  await pressButton("Save");
+  await captureWithText("Your birth year changes", "profile-awaiting-parent");
+  await pressButton("Back");
+
+  await pressButton("Delete account");
+  await captureWithText("Your profile", "deletion");
+  await pressButton("Delete my account");
+  await page.getByLabel("Password").fill("incorrect");
+  await page.getByRole("dialog").getByRole("button", { name: "Delete account" }).click();
+  await captureWithText("That password", "deletion-wrong-password");
+  await pressButton("Keep my account");
+  await pressButton("Back");
+
+  // The app writes no invalid record, so the request is altered to provoke a rejection.
+  await page.route("**/me/records", (route) =>
+    route.continue({ postData: route.request().postData()?.replace("createdAt", "unknownField") }),
+  );
+  await page.getByRole("tab", { name: "Scores" }).click();
+  await page
+    .getByRole("button", { name: /^Add .* to favourites/ })
+    .first()
+    .click();
+  await page.getByRole("tab", { name: "Me", exact: true }).click();
+  await page.getByText("Delete account").scrollIntoViewIfNeeded();
+  await captureWithText("1 change couldn’t", "backup-rejected");
+  await pressButton(/^Backup/);
+  await captureWithText("Not backed up", "rejected-writes");
+  await pressButton("Close");
+  await pressButton("Sign out");
+  await captureWithText("Sign out?", "sign-out");
+
+  await captureServerPages(stack, device);
+}
