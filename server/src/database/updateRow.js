@@ -6,14 +6,12 @@ function convertToColumn(propertyName) {
 
 /**
  * Updates the rows of `tableName` that equal `conditions`, and returns true when one matched.
- * Both objects have camelCase column names as keys. An undefined change leaves its column as it is.
+ * Both objects have camelCase column names as keys.
  */
 export async function updateRow(client, tableName, conditions, changes) {
   const values = [];
   const formatEquality = ([name, value]) => `${convertToColumn(name)} = $${values.push(value)}`;
-  const assignments = Object.entries(changes)
-    .filter(([, value]) => value !== undefined)
-    .map(formatEquality);
+  const assignments = Object.entries(changes).map(formatEquality);
   const predicates = Object.entries(conditions).map(formatEquality);
   const { rowCount } = await client.query(
     `UPDATE ${pg.escapeIdentifier(tableName)} SET ${assignments.join(", ")}

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { ConfigError } from "../config.js";
 import { expireHold } from "../modules/bookings/holds.js";
 import { reconcilePayment } from "../modules/payments/checkouts.js";
 import { recordRefundFailure, settleRefund } from "../modules/payments/refunds.js";
@@ -55,6 +56,9 @@ async function pollQueue(app, queueName, signal) {
 export async function startJobWorker(app) {
   const { boss } = app.jobQueue;
   boss.on("error", (error) => app.log.error({ err: error }, "job maintenance failed"));
+  if (!(await boss.isInstalled())) {
+    throw new ConfigError('The database is not migrated: run "npm run migrate" in server/.');
+  }
   await boss.start();
   const controller = new AbortController();
   const pollers = Object.values(QUEUES).map((name) => pollQueue(app, name, controller.signal));

@@ -13,8 +13,6 @@ export function createBookingView(app, booking) {
   return {
     ...booking,
     ...getJoinWindow(booking),
-    teacherName: booking.teacherName ?? "Former teacher",
-    learnerName: booking.learnerName ?? "Former learner",
     durationMin: LESSON_DURATION_MIN,
     currencyDigits: getCurrency(booking.currency).digits,
     paymentStatus: booking.paymentStatus ?? "not_started",

@@ -10,21 +10,14 @@ import {
 const REFUND_TIME = "It usually reaches your card in 5 to 10 working days.";
 
 function formatTime(instant, timeZone) {
-  const format = new Intl.DateTimeFormat("en-GB", {
-    dateStyle: "full",
-    timeStyle: "short",
-    timeZone,
-  });
-  const offset = new Intl.DateTimeFormat("en-GB", { timeZone, timeZoneName: "shortOffset" })
-    .formatToParts(instant)
-    .find((part) => part.type === "timeZoneName").value;
-  return `${format.format(instant)} (${timeZone.replaceAll("_", " ")}, ${offset})`;
+  const text = instant.toLocaleString("en-GB", { dateStyle: "full", timeStyle: "short", timeZone });
+  return `${text} (${timeZone.replaceAll("_", " ")} time)`;
 }
 
 function describeLesson(booking, timeZone) {
   return [
-    `Teacher: ${booking.teacherName ?? "Former teacher"}`,
-    `Learner: ${booking.learnerName ?? "Former learner"}`,
+    `Teacher: ${booking.teacherName}`,
+    `Learner: ${booking.learnerName}`,
     `Time: ${formatTime(booking.startAt, timeZone)}, ${LESSON_DURATION_MIN} minutes`,
     `Price: ${formatPrice(booking.priceMinor, booking.currency)}`,
     `Booking reference: ${booking.id}`,

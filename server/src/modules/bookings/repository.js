@@ -10,9 +10,11 @@ const SELECT_BOOKINGS = `
          failure_reason AS "failureReason", cancellation_reason AS "cancellationReason",
          hold_expires_at AS "holdExpiresAt", room_token AS "roomToken",
          teacher_confirmed_at AS "teacherConfirmedAt", bookings.created_at AS "createdAt",
-         learner.display_name AS "learnerName", learner_time_zone AS "learnerTimeZone",
+         COALESCE(learner.display_name, 'Former learner') AS "learnerName",
+         learner_time_zone AS "learnerTimeZone",
          COALESCE(learner.email, learner.parent_email) AS "learnerEmail",
-         teachers.user_id AS "teacherUserId", teacher.display_name AS "teacherName",
+         teachers.user_id AS "teacherUserId",
+         COALESCE(teacher.display_name, 'Former teacher') AS "teacherName",
          COALESCE(teacher.email, teacher.parent_email) AS "teacherEmail",
          teachers.time_zone AS "teacherTimeZone", teachers.photo_url AS "teacherPhotoUrl",
          teachers.school AS "teacherSchool",
@@ -45,19 +47,21 @@ async function selectBookings(client, clauses, values) {
   return (await client.query(`${SELECT_BOOKINGS} ${clauses}`, values)).rows;
 }
 
-export async function findBooking(client, bookingId) {
-  const [booking] = await selectBookings(client, "WHERE bookings.id = $1", [bookingId]);
-  return booking ?? null;
+/** A prepared statement, because planning this join takes longer than running it for one row. */
+async function selectBooking(client, statementName, condition, value) {
+  const text = `${SELECT_BOOKINGS} WHERE ${condition}`;
+  const { rows } = await client.query({ name: statementName, text, values: [value] });
+  return rows[0] ?? null;
+}
+
+export function findBooking(client, bookingId) {
+  return selectBooking(client, "find-booking", "bookings.id = $1", bookingId);
 }
 
 /** Returns the booking that holds or occupies the slot, or null. */
-export async function findActiveBooking(client, slotId) {
-  const [booking] = await selectBookings(
-    client,
-    "WHERE slot_id = $1 AND state IN ('pending_payment', 'confirmed', 'completed')",
-    [slotId],
-  );
-  return booking ?? null;
+export function findActiveBooking(client, slotId) {
+  const condition = "slot_id = $1 AND state IN ('pending_payment', 'confirmed', 'completed')";
+  return selectBooking(client, "find-active-booking", condition, slotId);
 }
 
 /**
