@@ -1,5 +1,7 @@
-import { WebView } from "react-native-webview";
+import { DatePicker } from "./datePicker";
+import { createImagePickerService } from "./imagePicker";
+import { PaymentWebView } from "./webView";
 
 export function createBookingServices() {
-  return { WebView };
+  return { DatePicker, PaymentWebView, imagePicker: createImagePickerService() };
 }

@@ -1,0 +1,1 @@
+export { TeachersTabScreen as default } from "@/screens/TeachersTabScreen";

@@ -1,0 +1,1 @@
+export { PendingBookingScreen as default } from "@/screens/PendingBookingScreen";

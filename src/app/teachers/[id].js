@@ -1,0 +1,1 @@
+export { TeacherDetailScreen as default } from "@/screens/TeacherDetailScreen";

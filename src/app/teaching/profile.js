@@ -1,0 +1,1 @@
+export { TeachingProfileScreen as default } from "@/screens/TeachingProfileScreen";

@@ -1,0 +1,58 @@
+import { FlatList, StyleSheet } from "react-native";
+import { listPageItems } from "@/api/paging";
+import { radii, spacing } from "@/theme";
+import { Button } from "../Button";
+import { ErrorState } from "../ErrorState";
+import { useContentPadding } from "../Screen";
+import { Skeleton, SkeletonBlock } from "../Skeleton";
+
+function CardSkeleton({ label, cardCount }) {
+  return (
+    <Skeleton label={label}>
+      {Array.from({ length: cardCount }, (_, index) => (
+        <SkeletonBlock key={index} height={160} radius={radii.card} />
+      ))}
+    </Skeleton>
+  );
+}
+
+/**
+ * Lists the items of an infinite `query`, for a `Screen` with `isScrollable={false}`.
+ * It is a FlatList because cards hold dialogs and typed text, which must not be recycled.
+ */
+export function PagedCardList({ query, loadingLabel, header, emptyState, renderCard }) {
+  const contentPadding = useContentPadding();
+  const items = listPageItems(query.currentData);
+
+  function renderEmptyList() {
+    if (items) return emptyState;
+    if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return <CardSkeleton label={loadingLabel} cardCount={3} />;
+  }
+
+  function renderFooter() {
+    if (!items || !query.hasNextPage) return null;
+    if (!query.isError) return <CardSkeleton label={loadingLabel} cardCount={1} />;
+    return <Button label="Load more" variant="secondary" onPress={() => query.fetchNextPage()} />;
+  }
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderCard(item)}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={renderEmptyList()}
+      ListFooterComponent={renderFooter()}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentPadding]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md },
+  header: { gap: spacing.md },
+});
