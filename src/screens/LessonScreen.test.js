@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { listRecords } from "@/database/recordsRepository";
+import { setDownloads, setSummaries } from "@/store/savedScoresSlice";
 import { createLessonServices, LESSONS, serveLessons } from "@test/fixtures/lessons";
 import { createScore } from "@test/fixtures/scores";
 import { advanceTime, renderScreen } from "@test/renderScreen";
@@ -166,6 +167,25 @@ test("links to the easiest study and piece that use the technique", async () => 
 
   const titles = screen.getAllByText(/^(easy|hard)-/).map((text) => text.props.children);
   expect(titles).toEqual(["easy-study", "easy-piece", "hard-piece"]);
+});
+
+test("links to the downloaded scores that use the technique when offline", async () => {
+  (await renderLesson()).unmount();
+  services.server.isReachable = false;
+  const { store } = await renderLesson();
+  const scores = [
+    createScore({ title: "With it", techniqueIds: ["tuo"] }),
+    createScore({ title: "Without it" }),
+  ];
+
+  act(() => {
+    store.dispatch(setSummaries(scores));
+    store.dispatch(setDownloads(scores.map(({ id }) => ({ scoreId: id }))));
+  });
+  await advanceTime(2000);
+
+  expect(screen.getByText("With it")).toBeOnTheScreen();
+  expect(screen.queryByText("Without it")).toBeNull();
 });
 
 test("leads from an unknown lesson to the Learn tab", async () => {

@@ -23,6 +23,7 @@ steps:
       string: 7
       isPlucking: true
       isSounding: true
+      labels: { contact: Resting, pluck: Pluck }
       pitch: { shape: open, low: "6" }
   - title: Make small waves
     caption: Now press a little and let go, again and again. Keep the waves small and even, and keep your fingertips on the string the whole time.

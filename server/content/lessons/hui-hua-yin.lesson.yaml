@@ -15,6 +15,7 @@ steps:
       string: 10
       isPlucking: true
       isSounding: true
+      labels: { contact: Resting, pluck: Pluck }
       pitch: { shape: open, low: "2", high: "3" }
   - title: Slide up
     caption: Press until the note reaches 3, just as you do in an upward slide.

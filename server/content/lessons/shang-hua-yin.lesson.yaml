@@ -22,6 +22,7 @@ steps:
       string: 8
       isPlucking: true
       isSounding: true
+      labels: { contact: Resting, pluck: Pluck }
       pitch: { shape: open, low: "5", high: "6" }
   - title: Press and hold
     caption: Press smoothly straight down until you hear 6. Hold it there until you play the next note. Slides from 3 and from 6 have farther to go, so they need a deeper press.

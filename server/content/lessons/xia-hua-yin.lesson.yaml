@@ -25,6 +25,7 @@ steps:
       press: full
       isPlucking: true
       isSounding: true
+      labels: { contact: Hold, pluck: Pluck }
       pitch: { shape: pressed, low: "5", high: "6" }
   - title: Let it rise
     caption: Ease off and let the string lift your fingers. As the string comes up, the note glides down to 5.

@@ -73,12 +73,11 @@ export function getSplinePath(points) {
 
 /** Returns the value in [`minimum`, `maximum`] at which `getError` is nearest to zero. */
 export function findRoot(getError, minimum, maximum) {
-  const sampleCount = 200;
+  const sampleCount = 100;
   const candidates = Array.from(
     { length: sampleCount + 1 },
     (_, index) => minimum + ((maximum - minimum) * index) / sampleCount,
   );
-  return candidates.reduce((best, candidate) =>
-    Math.abs(getError(candidate)) < Math.abs(getError(best)) ? candidate : best,
-  );
+  const errors = candidates.map((candidate) => Math.abs(getError(candidate)));
+  return candidates[errors.indexOf(Math.min(...errors))];
 }

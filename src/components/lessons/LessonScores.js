@@ -1,5 +1,7 @@
 import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
 import { useGetScoresInfiniteQuery } from "@/api/scoresApi";
+import { selectDownloadedScores } from "@/store/savedScoresSlice";
 import { radii, spacing } from "@/theme";
 import { Button } from "../Button";
 import { Notice } from "../Notice";
@@ -9,17 +11,15 @@ import { Text } from "../Text";
 
 const SCORES_PER_SECTION = 3;
 
-function listEasiestScores(query, isIncluded) {
-  return (query.data?.pages[0].items ?? [])
-    .filter(isIncluded)
-    .sort((first, second) => first.difficulty - second.difficulty)
-    .slice(0, SCORES_PER_SECTION);
+function getFirstPage(query) {
+  return query.data?.pages[0].items ?? [];
 }
 
 /** Links to the easiest of the best-known studies and pieces that use a technique. */
 export function LessonScores({ techniqueId }) {
   const studyQuery = useGetScoresInfiniteQuery({ techniqueId, kind: "study" });
   const pieceQuery = useGetScoresInfiniteQuery({ techniqueId });
+  const downloadedScores = useSelector(selectDownloadedScores);
   const queries = [studyQuery, pieceQuery];
   const failedQueries = queries.filter((query) => query.isError && !query.data);
 
@@ -33,7 +33,16 @@ export function LessonScores({ techniqueId }) {
   }
   if (failedQueries[0]?.error.isUnreachable) {
     return (
-      <Notice icon="cloud-offline" message="Connect to see the studies and pieces that use this." />
+      <>
+        <ScoreSection
+          title="In your downloads"
+          scores={downloadedScores.filter((score) => score.techniqueIds.includes(techniqueId))}
+        />
+        <Notice
+          icon="cloud-offline"
+          message="Connect to see the studies and pieces that use this."
+        />
+      </>
     );
   }
   if (failedQueries.length > 0) {
@@ -51,13 +60,10 @@ export function LessonScores({ techniqueId }) {
   }
   return (
     <>
-      <ScoreSection
-        title="Studies to practise"
-        scores={listEasiestScores(studyQuery, () => true)}
-      />
+      <ScoreSection title="Studies to practise" scores={getFirstPage(studyQuery)} />
       <ScoreSection
         title="Pieces that use it"
-        scores={listEasiestScores(pieceQuery, ({ kind }) => kind !== "study")}
+        scores={getFirstPage(pieceQuery).filter(({ kind }) => kind !== "study")}
       />
     </>
   );
@@ -65,12 +71,15 @@ export function LessonScores({ techniqueId }) {
 
 function ScoreSection({ title, scores }) {
   if (scores.length === 0) return null;
+  const easiestScores = [...scores]
+    .sort((first, second) => first.difficulty - second.difficulty)
+    .slice(0, SCORES_PER_SECTION);
   return (
     <View style={styles.section}>
       <Text role="heading" variant="section">
         {title}
       </Text>
-      {scores.map((score) => (
+      {easiestScores.map((score) => (
         <ScoreRow key={score.id} score={score} />
       ))}
     </View>

@@ -10,6 +10,7 @@ export function StepPager({ steps, stepIndex, onStepIndexChange }) {
   const scrollRef = useRef(null);
   const scrolledIndexRef = useRef(stepIndex);
   const isScrollingToStepRef = useRef(false);
+  const contentWidthRef = useRef(0);
   const [pageWidth, setPageWidth] = useState(0);
 
   useEffect(() => {
@@ -19,6 +20,12 @@ export function StepPager({ steps, stepIndex, onStepIndexChange }) {
       scrollRef.current?.scrollTo({ x: stepIndex * pageWidth, animated: !isMotionReduced }),
     );
   }, [stepIndex, pageWidth]);
+
+  function realignAfterResize(contentWidth) {
+    if (contentWidth === contentWidthRef.current) return;
+    contentWidthRef.current = contentWidth;
+    scrollRef.current?.scrollTo({ x: stepIndex * pageWidth, animated: false });
+  }
 
   function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
     // A screen that is covered by another may report a width of 0.
@@ -40,9 +47,7 @@ export function StepPager({ steps, stepIndex, onStepIndexChange }) {
         scrollEventThrottle={16}
         style={styles.pager}
         onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width || pageWidth)}
-        onContentSizeChange={() =>
-          scrollRef.current?.scrollTo({ x: stepIndex * pageWidth, animated: false })
-        }
+        onContentSizeChange={realignAfterResize}
         onScrollBeginDrag={() => (isScrollingToStepRef.current = false)}
         onScroll={handleScroll}
       >

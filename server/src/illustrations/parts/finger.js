@@ -124,5 +124,5 @@ export function drawFinger(finger) {
 /** Draws the translucent shape of a finger at an earlier position. */
 export function drawFingerGhost(finger) {
   const joints = [...finger.joints, [...getContactPoint(finger), 1.5]];
-  return createElement("g", { opacity: 0.38 }, fillPath(getLimbPath(joints), palette.surface));
+  return fillPath(getLimbPath(joints), palette.surface, { fillOpacity: 0.38 });
 }

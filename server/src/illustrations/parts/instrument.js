@@ -22,7 +22,7 @@ export function drawString(points, { stringNumber, isActive = false, width = 1.3
   const isGreen = isGreenString(stringNumber);
   const color = isGreen ? palette.greenString : palette.string;
   if (isActive) return drawPolyline(points, color, width * 2);
-  return drawPolyline(points, color, width, { opacity: isGreen ? 0.85 : 0.5 });
+  return drawPolyline(points, color, width, { strokeOpacity: isGreen ? 0.85 : 0.5 });
 }
 
 /** Draws the blur of a string that vibrates between `start` and `end`. */
@@ -33,7 +33,7 @@ export function drawVibration(start, end, amplitude = 11) {
   return fillPath(
     `M${formatPoint(start)}Q${getControl(1)} ${formatPoint(end)}Q${getControl(-1)} ${formatPoint(start)}Z`,
     palette.highlight,
-    { opacity: 0.55 },
+    { fillOpacity: 0.55 },
   );
 }
 

@@ -1,0 +1,70 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { findAccessibilityViolations } from "./support/accessibility.js";
+import { openTestDevice } from "./support/device.js";
+import { startStack } from "./support/stack.js";
+
+const stack = await startStack();
+after(stack.stopStack);
+
+function getButton(page, name) {
+  return page.getByRole("button", { name });
+}
+
+/** Resolves to the pixel width of the current step's picture, once it has decoded. */
+function getPictureWidth(page) {
+  return page
+    .getByTestId("step-pager")
+    .getByRole("img")
+    .evaluate((image) => image.decode().then(() => image.naturalWidth));
+}
+
+test("a lesson learned from a score keeps its tick and pictures after a restart offline", async (t) => {
+  const { page, openApp, setAirplaneMode } = await openTestDevice(t, stack, { path: "/" });
+  await getButton(page, /^Jasmine Flower/)
+    .first()
+    .click();
+  await getButton(page, /^Thumb out/).click();
+  await getButton(page, "Mark as learned").click();
+  await getButton(page, /^Learned/).waitFor();
+  assert.deepEqual(await findAccessibilityViolations(page), []);
+  await getButton(page, "Back").click();
+  await getButton(page, "Thumb out, 托 Tuō, learned").waitFor();
+  await getButton(page, "Back").click();
+  await page.getByRole("tab", { name: "Learn" }).click();
+  await page.getByText("All lessons are saved for offline").waitFor();
+
+  await setAirplaneMode(true);
+  await openApp("/learn");
+
+  await getButton(page, "Thumb out, 托 Tuō, learned").waitFor();
+  assert.deepEqual(await findAccessibilityViolations(page), []);
+  await getButton(page, /^A tremolo that sings/).click();
+  assert.equal(await getPictureWidth(page), 1080);
+});
+
+test("the steps follow the buttons and a swipe", async (t) => {
+  const { page } = await openTestDevice(t, stack, { path: "/lessons/tuo" });
+  const pager = page.getByTestId("step-pager");
+  await getButton(page, "Next step").click();
+  await page.waitForFunction(
+    (element) => Math.abs(element.scrollLeft - element.clientWidth) < 1,
+    await pager.elementHandle(),
+  );
+
+  await pager.hover();
+  await page.mouse.wheel(350, 0);
+
+  await page.getByText("Step 3 of 5").waitFor();
+  assert.equal(await pager.getByRole("heading").textContent(), "Land on the next string");
+});
+
+test("Hear it plays the example to its end", async (t) => {
+  const { page } = await openTestDevice(t, stack, { path: "/lessons/shang-hua-yin" });
+
+  await getButton(page, "Hear it").click();
+
+  await getButton(page, "Stop").waitFor();
+  await getButton(page, "Hear it").waitFor();
+  assert.equal(await getButton(page, "Stop").count(), 0);
+});
