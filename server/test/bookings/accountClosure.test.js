@@ -120,3 +120,15 @@ test("a teacher's deletion erases their profile, photo and slots", async () => {
   const response = await learnerClient.post("/bookings", { slotId: slot.id });
   assertRefusal(response, 409, "slot_unavailable");
 });
+
+test("deleting both accounts while a payment is reported refunds it once", async () => {
+  const { teacherClient, learnerClient, checkout } = await createChargedCheckout(app);
+
+  await Promise.all([
+    deleteAccount(teacherClient),
+    deleteAccount(learnerClient),
+    app.fakeProcessor.deliverWebhooks(app),
+  ]);
+
+  assert.deepEqual(await collectRefunds(app, checkout), FULL_REFUND);
+});

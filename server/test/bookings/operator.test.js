@@ -14,6 +14,7 @@ import {
   createConfirmedBooking,
   createHold,
   createOpenCheckout,
+  createOpenSlot,
   createSharedBookingApp,
   PROFILE,
   readJson,
@@ -56,6 +57,18 @@ test("suspend-teacher refunds upcoming lessons, ends holds and leaves past lesso
   assert.deepEqual(await collectRefunds(app, upcoming.checkout), FULL_REFUND);
   assert.deepEqual(await collectRefunds(app, past.checkout), []);
   assert.equal((await held.getBooking()).failureReason, "teacher_unavailable");
+});
+
+test("no hold survives a suspension that runs beside it", async () => {
+  const { teacherClient, slot } = await createOpenSlot(app);
+  const learnerClient = await createUserClient(app);
+
+  await Promise.all([
+    learnerClient.post("/bookings", { slotId: slot.id }),
+    runCommand("suspend-teacher", teacherClient.user.email),
+  ]);
+
+  assert.deepEqual(readJson(await learnerClient.get("/bookings")).items, []);
 });
 
 test("a suspended teacher is unlisted and cannot add slots", async () => {
