@@ -1,4 +1,5 @@
 import { api } from "./api";
+import { CURSOR_PAGING } from "./paging";
 
 /** @typedef {import("./schema").components["schemas"]["ScoreSummary"]} ScoreSummary */
 /** @typedef {import("./schema").components["schemas"]["Score"]} Score */
@@ -10,10 +11,7 @@ export const scoresApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Each page is `{ items: ScoreSummary[], nextCursor }`. */
     getScores: build.infiniteQuery({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: (lastPage) => lastPage.nextCursor,
-      },
+      infiniteQueryOptions: CURSOR_PAGING,
       /** @param {{ queryArg: ScoreListParameters, pageParam: string | null }} page */
       query: ({ queryArg, pageParam }) => ({
         url: "/scores",

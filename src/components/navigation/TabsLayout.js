@@ -1,12 +1,14 @@
 import { Tabs } from "expo-router/js-tabs";
 import { useSelector } from "react-redux";
 import { selectUser } from "@/store/sessionSlice";
+import { useResumeCheckout } from "../checkout/useInterruptedCheckout";
 import { TabBar } from "./TabBar";
 import { HasTabBarContext } from "./useBottomInset";
 
 const SCREEN_OPTIONS = { headerShown: false };
 
 export function TabsLayout() {
+  useResumeCheckout();
   const isTeacher = useSelector(selectUser)?.role === "teacher";
   const tabs = [
     { name: "index", label: "Scores", icon: "musical-notes" },
