@@ -1,5 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { useSelector } from "react-redux";
+import { listPageItems } from "@/api/paging";
 import { useGetScoresInfiniteQuery } from "@/api/scoresApi";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { createScoreSearch } from "@/search/scoreSearch";
@@ -51,7 +52,7 @@ export function useScoreResults({ query, filters }) {
   }
 
   // `data` holds the previous results until the new ones arrive.
-  const scores = request.data?.pages.flatMap((page) => page.items) ?? [];
+  const scores = listPageItems(request.data) ?? [];
   const canLoadMore = request.hasNextPage && !request.isFetching;
   return {
     status: isAwaitingResults && scores.length === 0 ? "loading" : "ready",
