@@ -6,11 +6,7 @@ export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", im
 
 const SILENT_LOGGER = { debug() {}, info() {}, warn() {}, error() {} };
 
-/**
- * Applies the pending migrations in one transaction, installs the job queues, and returns the
- * migrations' names.
- */
-export async function migrateDatabase(pool) {
+async function applyMigrations(pool) {
   const client = await pool.connect();
   try {
     const migrations = await runner({
@@ -22,9 +18,15 @@ export async function migrateDatabase(pool) {
       advisoryLockMode: "wait",
       logger: SILENT_LOGGER,
     });
-    await installJobQueues(client);
     return migrations.map((migration) => migration.name);
   } finally {
     client.release();
   }
+}
+
+/** Applies the pending migrations in one transaction, installs the job queues, and returns the names. */
+export async function migrateDatabase(pool) {
+  const migrationNames = await applyMigrations(pool);
+  await installJobQueues(pool);
+  return migrationNames;
 }

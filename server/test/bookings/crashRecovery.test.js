@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { MINUTE_MS } from "../../src/durations.js";
+import { findBooking } from "../../src/modules/bookings/repository.js";
 import { createClient, createUserClient } from "../support/clients.js";
 import { advanceTime, runDueJobs } from "../support/jobs.js";
 import { buildKillableApp } from "./killableApp.js";
@@ -19,14 +20,27 @@ after(() => killableApp.close());
 
 const { ledger, findCheckout, deliverWebhooks } = app.fakeProcessor;
 
-const UNPAID_OUTCOME = { isCharged: false, refunds: [], isSlotOpen: true, subjectCount: 0 };
+const UNPAID_OUTCOME = {
+  isCharged: false,
+  refunds: [],
+  refundStatus: null,
+  isSlotOpen: true,
+  subjectCount: 0,
+};
 const EXPECTED_OUTCOMES = {
   none: UNPAID_OUTCOME,
   payment_failed: UNPAID_OUTCOME,
-  confirmed: { isCharged: true, refunds: [], isSlotOpen: false, subjectCount: 1 },
+  confirmed: {
+    isCharged: true,
+    refunds: [],
+    refundStatus: null,
+    isSlotOpen: false,
+    subjectCount: 1,
+  },
   cancelled_by_learner: {
     isCharged: true,
     refunds: [[4500, "succeeded"]],
+    refundStatus: "succeeded",
     isSlotOpen: true,
     subjectCount: 2,
   },
@@ -49,6 +63,11 @@ async function runLifecycle({ accessToken }, slot) {
   for (const runStage of stages) if (!killSwitch.isKilled) await runStage();
 }
 
+async function findSlotBooking(slot) {
+  const { rows } = await app.pool.query("SELECT id FROM bookings WHERE slot_id = $1", [slot.id]);
+  return rows[0] ? findBooking(app.pool, rows[0].id) : {};
+}
+
 test("a server killed after any step leaves no charge without a lesson or a refund", async () => {
   const teacherClient = await createTeacherClient(app);
   const finalStates = new Set();
@@ -63,15 +82,13 @@ test("a server killed after any step leaves no charge without a lesson or a refu
     await advanceTime(app, 10 * MINUTE_MS);
     await advanceTime(app, MINUTE_MS);
 
-    const { rows } = await app.pool.query("SELECT id, state FROM bookings WHERE slot_id = $1", [
-      slot.id,
-    ]);
-    const { id, state = "none" } = rows[0] ?? {};
+    const { id, state = "none", refundStatus = null } = await findSlotBooking(slot);
     const checkout = findCheckout(id);
     const mail = await collectMail(app, learnerClient.user.email);
     const outcome = {
       isCharged: checkout?.payment_status === "paid",
       refunds: checkout ? await collectRefunds(app, checkout) : [],
+      refundStatus,
       isSlotOpen: await isSlotOpen(app, slot),
       subjectCount: new Set(mail.map(({ subject }) => subject)).size,
     };
