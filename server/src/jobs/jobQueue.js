@@ -25,16 +25,24 @@ function adaptClient(client) {
   return { executeSql: (text, values) => client.query(text, values) };
 }
 
-function createBoss(pool, options) {
-  return new PgBoss({ db: adaptClient(pool), schedule: false, ...options });
+function createBoss(client, options) {
+  return new PgBoss({ db: adaptClient(client), schedule: false, ...options });
 }
 
 /** Creates or upgrades pg-boss's schema and creates the missing queues. */
 export async function installJobQueues(pool) {
-  const boss = createBoss(pool, { migrate: true, supervise: false });
-  await boss.start();
-  for (const queueName of Object.values(QUEUES)) await boss.createQueue(queueName);
-  await boss.stop({ graceful: false });
+  const client = await pool.connect();
+  try {
+    // Concurrent createQueue calls deadlock on the partitioned job table.
+    await client.query("SELECT pg_advisory_lock(hashtext('install-job-queues'))");
+    const boss = createBoss(client, { migrate: true, supervise: false });
+    await boss.start();
+    for (const queueName of Object.values(QUEUES)) await boss.createQueue(queueName);
+    await boss.stop({ graceful: false });
+  } finally {
+    // Closing the connection releases the lock.
+    client.release(true);
+  }
 }
 
 export function createJobQueue(pool) {
