@@ -3,10 +3,11 @@ import { DAY_MS } from "../../server/src/durations.js";
 import {
   createAuthorizationRequest,
   getMailLinks,
+  signIn as createSignedInClient,
   submitPageForm,
   submitSignUp,
 } from "../../server/test/support/pageClient.js";
-import { createAccount, signIn } from "../support/signIn.js";
+import { ACCOUNTS, signIn } from "../support/signIn.js";
 
 const SCORES = [
   ["jasmine-flower", "Jasmine Flower"],
@@ -65,7 +66,7 @@ async function captureServerPages(stack, { page, captureScreen }) {
 export async function captureScreens({ stack, createDevice }) {
   const device = await createDevice();
   const { page, openApp, captureScreen } = device;
-  const pressButton = (name) => page.getByRole("button", { name }).click();
+  const pressButton = (name) => page.getByRole("button", { name, exact: true }).click();
   async function captureWithText(text, name) {
     await page.getByText(text).last().waitFor();
     await captureScreen(`accounts-${name}`);
@@ -81,9 +82,9 @@ export async function captureScreens({ stack, createDevice }) {
   await pressButton("Privacy and credits");
   await captureWithText("No adverts", "privacy");
 
-  const account = await createAccount(stack, { displayName: "Xiaoyu", birthYear: 2016 });
-  await account.client.put("/me/records", { writes: createPracticeWrites() });
-  await signIn(device, account);
+  const client = await createSignedInClient(stack.app, ACCOUNTS.child);
+  await client.put("/me/records", { writes: createPracticeWrites() });
+  await signIn(device, ACCOUNTS.child);
   await captureWithText("This week", "me");
   await pressButton("Practice history");
   await captureWithText("All time, by score", "history");
@@ -92,14 +93,17 @@ export async function captureScreens({ stack, createDevice }) {
   await pressButton("Close");
   await pressButton("Back");
 
-  await pressButton(/^Profile/);
+  await pressButton("Edit profile");
   await page.getByLabel("Birth year").fill("20");
   await pressButton("Save");
   await captureWithText("Enter a year", "profile-error");
   await page.getByLabel("Birth year").fill("2001");
   await pressButton("Save");
   await captureWithText("Your birth year changes", "profile-awaiting-parent");
+  await page.getByLabel("Display name").fill("Xiaoyu Lin");
   await pressButton("Back");
+  await captureWithText("Leave without saving?", "profile-unsaved");
+  await pressButton("Discard changes");
 
   await pressButton("Delete account");
   await captureWithText("Your profile", "deletion");
@@ -120,8 +124,9 @@ export async function captureScreens({ stack, createDevice }) {
     .first()
     .click();
   await page.getByRole("tab", { name: "Me", exact: true }).click();
+  await captureWithText("See Backup below", "backup-rejected");
   await page.getByText("Delete account").scrollIntoViewIfNeeded();
-  await captureWithText("1 change couldn’t", "backup-rejected");
+  await captureScreen("accounts-account-menu");
   await pressButton(/^Backup/);
   await captureWithText("Not backed up", "rejected-writes");
   await pressButton("Close");

@@ -1,4 +1,4 @@
-import { useIsFocused } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { AccountMenu } from "@/components/account/AccountMenu";
@@ -7,7 +7,7 @@ import { useBackupStatus } from "@/components/account/useBackupStatus";
 import { Button } from "@/components/Button";
 import { useWeeklyPractice } from "@/components/history/usePracticeHistory";
 import { WeeklyPracticeCard } from "@/components/history/WeeklyPracticeCard";
-import { IconTile } from "@/components/IconTile";
+import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/ScreenHeader";
@@ -26,10 +26,9 @@ function GuestHeader() {
 }
 
 function UserHeader({ user }) {
-  const { icon, tone } = useBackupStatus();
   return (
     <TabHeader title="Me" subtitle={user.displayName}>
-      <IconTile icon={icon} tone={tone} size={44} />
+      <IconButton icon="pencil" label="Edit profile" onPress={() => router.push("/profile")} />
     </TabHeader>
   );
 }
@@ -37,6 +36,7 @@ function UserHeader({ user }) {
 export function MeScreen() {
   const dispatch = useDispatch();
   const user = useSelector(selectUser);
+  const backupStatus = useBackupStatus();
   const isFocused = useIsFocused();
   const { data: weeks, error } = useWeeklyPractice();
 
@@ -46,6 +46,13 @@ export function MeScreen() {
 
   return (
     <Screen header={user ? <UserHeader user={user} /> : <GuestHeader />}>
+      {backupStatus.needsAttention && (
+        <Notice
+          icon={backupStatus.icon}
+          tone={backupStatus.tone}
+          message={`${backupStatus.description}. See Backup below.`}
+        />
+      )}
       {error ? (
         <Notice
           tone="danger"

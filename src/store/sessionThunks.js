@@ -65,8 +65,8 @@ export function signIn() {
     if (selectUser(getState()) || selectIsSigningIn(getState())) return selectUser(getState());
     dispatch(setIsSigningIn(true));
     try {
-      const { user, error } = await authenticateUser(services).catch((cause) => ({ error: cause }));
-      if (error) dispatch(showToast({ kind: "error", message: getErrorMessage(error) }));
+      const { user, error } = await authenticateUser(services);
+      if (error) throw error;
       if (!user) return null;
 
       const guestPresetIds = Object.keys(selectRecordsById(getState(), "metronomePreset"));
@@ -76,6 +76,9 @@ export function signIn() {
         dispatch(showStorageFailure()),
       );
       return user;
+    } catch (error) {
+      dispatch(showToast({ kind: "error", message: getErrorMessage(error) }));
+      return null;
     } finally {
       dispatch(setIsSigningIn(false));
     }
@@ -160,7 +163,9 @@ export function deleteAccount(password) {
       accountApi.endpoints.deleteAccount.initiate(password, { track: false }),
     );
     if (error) return error;
-    await dispatch(endSession({ userId, isAccountDeleted: true }));
+    await dispatch(endSession({ userId, isAccountDeleted: true })).catch(() =>
+      dispatch(showStorageFailure()),
+    );
     return null;
   };
 }

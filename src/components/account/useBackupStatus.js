@@ -6,7 +6,7 @@ import { selectSyncStatus } from "@/store/syncSlice";
 function describeStatus({ isSyncing, lastOutcome, pendingCount, rejectedWrites }, isOnline) {
   if (rejectedWrites.length > 0) {
     const description = `${formatCount(rejectedWrites.length, "change")} couldn’t be backed up`;
-    return { icon: "alert-circle", tone: "danger", description };
+    return { icon: "alert-circle", tone: "danger", description, needsAttention: true };
   }
   if (!isOnline || (lastOutcome === "failure" && !isSyncing)) {
     const subject = pendingCount > 0 ? `${formatCount(pendingCount, "change")} waiting` : "Waiting";
@@ -19,7 +19,7 @@ function describeStatus({ isSyncing, lastOutcome, pendingCount, rejectedWrites }
   return { icon: "cloud-done", tone: "primary", description: "Up to date" };
 }
 
-/** Returns the sync state as `{ icon, tone, description }`. */
+/** Returns the sync state as `{ icon, tone, description, needsAttention }`. */
 export function useBackupStatus() {
   return describeStatus(useSelector(selectSyncStatus), useSelector(selectIsOnline));
 }

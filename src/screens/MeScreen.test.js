@@ -1,0 +1,49 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+import { createFakeServices } from "@test/createFakeServices";
+import { serveAccount } from "@test/fixtures/accounts";
+import { advanceTime, renderScreen } from "@test/renderScreen";
+import { upsertRecord } from "@/database/recordsRepository";
+import { MeScreen } from "./MeScreen";
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime();
+}
+
+async function renderWithGuestFavourite() {
+  const services = await createFakeServices();
+  const account = serveAccount(services.server);
+  await upsertRecord(services.database, { userId: null, type: "favourite", id: "a", data: {} });
+  await renderScreen(MeScreen, { services });
+  return account;
+}
+
+test("shows the account, with the guest's favourite, after sign-in", async () => {
+  await renderWithGuestFavourite();
+
+  await pressButton("Sign in");
+
+  expect(screen.getByRole("button", { name: "Backup, Up to date" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Favourites, 1" })).toBeOnTheScreen();
+});
+
+test("hides the account's records after sign-out", async () => {
+  await renderWithGuestFavourite();
+  await pressButton("Sign in");
+
+  await pressButton("Sign out");
+  await pressButton("Yes, sign out");
+
+  expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Favourites" })).toBeOnTheScreen();
+});
+
+test("lists a rejected write under Backup", async () => {
+  const account = await renderWithGuestFavourite();
+  account.rejectedIds = ["a"];
+  await pressButton("Sign in");
+
+  await pressButton("Backup, 1 change couldn’t be backed up");
+
+  expect(screen.getByText("Favourite")).toBeOnTheScreen();
+});

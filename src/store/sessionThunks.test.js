@@ -1,0 +1,165 @@
+import { createAccountStore, createSignedInStore } from "@test/fixtures/accountStore";
+import { createUser, refuseRoute } from "@test/fixtures/accounts";
+import { saveRecord } from "./recordsSlice";
+import { selectUser } from "./sessionSlice";
+import { refreshProfile, revokeEndedSessions, signOut } from "./sessionThunks";
+import { selectToast } from "./toastSlice";
+
+jest.useFakeTimers();
+
+const countRecords = async ({ services }) =>
+  (await services.database.queryRows("SELECT id FROM records")).length;
+
+test("stays a guest and shows an error when the server is unreachable", async () => {
+  const app = await createAccountStore();
+  app.server.isReachable = false;
+
+  expect(await app.signIn()).toBeNull();
+  expect(app.select(selectToast).message).toMatch(/can’t reach Yanzhu/);
+});
+
+test("stays a guest without an error when the sign-in page is closed", async () => {
+  const app = await createAccountStore();
+  app.services.authSession.requestAuthorization = async () => null;
+
+  expect(await app.signIn()).toBeNull();
+  expect(app.select(selectToast)).toBeNull();
+});
+
+test("restores the session after a restart without the network", async () => {
+  const app = await createSignedInStore();
+  app.server.isReachable = false;
+
+  await app.restart();
+
+  expect(app.select(selectUser)).toEqual(app.account.user);
+});
+
+test("merges the guest's favourites with the account's", async () => {
+  const app = await createAccountStore();
+  await app.addFavourite("guest");
+  await app.addFavourite("both");
+  app.account.changes = ["both", "account"].map((id) => ({ type: "favourite", id, data: {} }));
+
+  await app.signIn();
+
+  expect(app.listRecordIds().sort()).toEqual(["account", "both", "guest"]);
+  expect(app.listUploadedIds()).toEqual(["guest", "both"]);
+});
+
+test("drops a guest's preset that the account already has", async () => {
+  const app = await createAccountStore();
+  const type = "metronomePreset";
+  await app.dispatch(saveRecord({ type, id: "same", data: { name: "Scales", bpm: 60 } }));
+  await app.dispatch(saveRecord({ type, id: "faster", data: { name: "Scales", bpm: 90 } }));
+  app.account.changes = [{ type, id: "account", data: { name: "Scales", bpm: 60 } }];
+
+  await app.signIn();
+
+  expect(app.listRecordIds(type).sort()).toEqual(["account", "faster"]);
+});
+
+test("shares one refresh between concurrent requests", async () => {
+  const app = await createSignedInStore();
+  app.account.expireAccessTokens();
+
+  const [isSynced] = await Promise.all([
+    app.synchronize(),
+    app.dispatch(refreshProfile()),
+    app.dispatch(refreshProfile()),
+  ]);
+
+  expect(isSynced).toBe(true);
+  expect(app.server.getRequests("POST /auth/refresh")).toHaveLength(1);
+});
+
+test.each([
+  [503, undefined],
+  [500, "internal_error"],
+  [429, "rate_limited"],
+  [400, "invalid_request"],
+])("keeps the session and the queue when the refresh fails with %i", async (status, code) => {
+  const app = await createSignedInStore();
+  await app.addFavourite("unsent");
+  app.account.expireAccessTokens();
+  refuseRoute(app.server, "POST /auth/refresh", status, code);
+
+  await app.synchronize();
+
+  expect(app.select(selectUser)).not.toBeNull();
+  expect(app.store.getState().sync).toMatchObject({ pendingCount: 1, rejectedWrites: [] });
+});
+
+test("signs out and keeps the records when the refresh token is rejected", async () => {
+  const app = await createSignedInStore();
+  await app.addFavourite("unsent");
+  app.account.expireAccessTokens();
+  refuseRoute(app.server, "POST /auth/refresh", 400, "invalid_grant");
+
+  await app.synchronize();
+  const signedOutState = [app.select(selectUser), app.listRecordIds()];
+  await app.signIn();
+
+  expect(signedOutState).toEqual([null, []]);
+  expect(app.listUploadedIds()).toEqual(["unsent"]);
+});
+
+test("erases the records when the account was deleted elsewhere", async () => {
+  const app = await createSignedInStore();
+  await app.addFavourite("favourite");
+  app.account.expireAccessTokens();
+  refuseRoute(app.server, "POST /auth/refresh", 400, "account_deleted");
+
+  await app.synchronize();
+
+  expect(await countRecords(app)).toBe(0);
+  expect(await app.services.secureStorage.getItem("session")).toBeNull();
+});
+
+test("does not store the tokens of a refresh that ends after sign-out", async () => {
+  const app = await createSignedInStore();
+  app.account.expireAccessTokens();
+  app.server.setRoute("POST /auth/refresh", async () => {
+    await app.dispatch(signOut());
+    return { access_token: "late", refresh_token: "late" };
+  });
+
+  await app.synchronize();
+  await app.restart();
+
+  expect(app.select(selectUser)).toBeNull();
+});
+
+test("revokes the refresh token of an offline sign-out once connected", async () => {
+  const app = await createSignedInStore();
+  app.server.isReachable = false;
+  await app.dispatch(signOut());
+  await app.restart();
+  app.server.isReachable = true;
+  app.server.requests.length = 0;
+
+  await app.dispatch(revokeEndedSessions());
+  await app.dispatch(revokeEndedSessions());
+
+  expect(app.server.requests.map(({ body }) => body)).toEqual([
+    "client_id=yanzhu-app&token=refresh-1",
+  ]);
+});
+
+test("stops a running sync when another account signs in", async () => {
+  const app = await createSignedInStore();
+  await app.addFavourite("first");
+  let respond;
+  app.server.setRoute("PUT /me/records", () => new Promise((resolve) => (respond = resolve)));
+  const firstSync = app.synchronize();
+  await app.addFavourite("second");
+  await app.dispatch(signOut());
+  app.account.user = createUser({ id: "user-2" });
+  await app.signIn();
+
+  respond({ rejections: [] });
+  await firstSync;
+
+  expect(app.server.getRequests("PUT /me/records")).toHaveLength(1);
+  expect(app.listRecordIds()).toEqual([]);
+});
