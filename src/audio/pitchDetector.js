@@ -11,7 +11,10 @@ import { createSpectrumAnalyser } from "./pitch/spectrum.js";
 const MIN_SAMPLE_RATE = 8000;
 const MAX_SAMPLE_RATE = 192000;
 // Shorter blocks repeat the last result, so the CPU cost does not grow as blocks shrink.
-const ANALYSIS_INTERVAL_SEC = 0.03;
+const ATTACK_INTERVAL_SEC = 0.03;
+// After the attack, frames have their full length and still overlap by half at this interval.
+const SUSTAIN_INTERVAL_SEC = 0.06;
+const ATTACK_DURATION_SEC = 0.25;
 
 /**
  * Creates a detector for the most recently plucked string, while others may still ring.
@@ -54,7 +57,8 @@ export function createPitchDetector({ sampleRate }) {
   function detectPitch(samples) {
     frameBuffer.appendSamples(decimateBlock(samples));
     pendingSec += samples.length / sampleRate;
-    if (pendingSec >= ANALYSIS_INTERVAL_SEC) {
+    const isAttack = frameBuffer.getSecondsSinceOnset() < ATTACK_DURATION_SEC;
+    if (pendingSec >= (isAttack ? ATTACK_INTERVAL_SEC : SUSTAIN_INTERVAL_SEC)) {
       pendingSec = 0;
       frequencyHz = analyseFrame();
     }

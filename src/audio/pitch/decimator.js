@@ -1,5 +1,5 @@
 const TARGET_SAMPLE_RATE = 8000;
-const TAPS_PER_OUTPUT = 8;
+const TAPS_PER_OUTPUT = 6;
 // The cutoff as a fraction of the output sample rate.
 const CUTOFF_RATIO = 0.44;
 const DC_BLOCKER_CUTOFF_HZ = 25;
@@ -13,6 +13,16 @@ function designHalfKernel(tapCount, factor) {
   });
   const gain = 2 * halfKernel.reduce((sum, value) => sum + value);
   return halfKernel.map((value) => value / gain);
+}
+
+function convolveSymmetric(input, startIndex, halfKernel) {
+  const { length } = halfKernel;
+  const lastIndex = startIndex + 2 * length - 1;
+  let sum = 0;
+  for (let tap = 0; tap < length; tap += 1) {
+    sum += halfKernel[tap] * (input[startIndex + tap] + input[lastIndex - tap]);
+  }
+  return sum;
 }
 
 /** Creates a streaming decimator to about 8 kHz, which also removes any DC offset. */
@@ -32,12 +42,7 @@ export function createDecimator(inputSampleRate) {
     const output = new Float32Array(Math.floor((input.length - tapCount) / factor) + 1);
 
     for (let outputIndex = 0; outputIndex < output.length; outputIndex += 1) {
-      let left = outputIndex * factor;
-      let right = left + tapCount - 1;
-      let sum = 0;
-      for (let tap = 0; left < right; tap += 1, left += 1, right -= 1) {
-        sum += halfKernel[tap] * (input[left] + input[right]);
-      }
+      const sum = convolveSymmetric(input, outputIndex * factor, halfKernel);
       // A NaN would otherwise stay in dcOffset for the rest of the stream.
       const filtered = (sum || 0) - dcOffset;
       output[outputIndex] = filtered;

@@ -9,7 +9,9 @@ const MIN_EVIDENCE_DB = 13;
 
 function measureLevelDb(samples) {
   let energy = 0;
-  for (let index = 0; index < samples.length; index += 1) energy += samples[index] * samples[index];
+  for (let index = 0, { length } = samples; index < length; index += 1) {
+    energy += samples[index] * samples[index];
+  }
   return 10 * Math.log10(energy / samples.length);
 }
 
@@ -22,10 +24,11 @@ export function isSustained(frame, sampleRate) {
   return endDb >= MIN_LEVEL_DBFS && (startDb - endDb) / intervalSec <= MAX_DECAY_DB_PER_SEC;
 }
 
-/** Returns true when `peaks` hold at least a tenth of the power in `frame`. */
+/** Returns true when `peaks` hold at least a tenth of the power at the centre of `frame`. */
 export function hasStrongPeaks(frame, peaks) {
   const peakPower = peaks.reduce((sum, { amplitude }) => sum + amplitude ** 2 / 2, 0);
-  return 10 * Math.log10(peakPower) - measureLevelDb(frame) >= MIN_PEAK_SHARE_DB;
+  const centre = frame.subarray(0.4 * frame.length, 0.6 * frame.length);
+  return 10 * Math.log10(peakPower) - measureLevelDb(centre) >= MIN_PEAK_SHARE_DB;
 }
 
 /** Returns true when `partials` together stand out more than chance peaks of noise do. */

@@ -6,15 +6,16 @@ const MIN_NOVELTY = 0.02;
 const FULLY_NOVEL_FRACTION = 0.5;
 
 /**
- * Adds `novelty` to each peak: near 0 when the strings ringing before the onset account for its
- * amplitude, and 1 when they do not. `background` is the spectrum from `elapsedSec` earlier.
+ * Adds to each peak `backgroundRatio`, the share of its amplitude that the strings ringing before
+ * the onset account for, and `novelty`, which falls from 1 to near 0 as that share rises.
+ * `background` is the spectrum from `elapsedSec` earlier.
  */
 export function addNovelty(peaks, background, elapsedSec) {
   const decayGain = 10 ** ((-BACKGROUND_DECAY_DB_PER_SEC * elapsedSec) / 20);
   return peaks.map((peak) => {
     const backgroundPower = background.powers[Math.round(peak.frequencyHz / background.binHz)];
-    const newFraction = 1 - (decayGain * Math.sqrt(backgroundPower)) / peak.amplitude;
-    const novelty = Math.min(1, newFraction / FULLY_NOVEL_FRACTION);
-    return { ...peak, novelty: Math.max(MIN_NOVELTY, novelty) };
+    const backgroundRatio = (decayGain * Math.sqrt(backgroundPower)) / peak.amplitude;
+    const novelty = Math.min(1, (1 - backgroundRatio) / FULLY_NOVEL_FRACTION);
+    return { ...peak, backgroundRatio, novelty: Math.max(MIN_NOVELTY, novelty) };
   });
 }

@@ -6,7 +6,9 @@ const INHARMONICITY_ERROR = 1e-4;
 // The soundboard pulls each partial of a real string off the ideal series.
 const MODEL_ERROR = 2 * CENT;
 // A peak's frequency error, as a fraction of the resolution, at a prominence of 1.
-const NOISE_ERROR_RATIO = 1.2;
+const NOISE_ERROR_RATIO = 1.4;
+// The same error for a peak that overlaps a ringing partial of equal amplitude.
+const INTERFERENCE_ERROR_RATIO = 0.15;
 const OUTLIER_RESIDUAL = 6 * CENT;
 const REWEIGHTING_COUNT = 2;
 
@@ -36,11 +38,13 @@ export function fitFundamental(partials, resolutionHz) {
   const points = partials.map(({ number, peak }) => {
     const noiseError =
       (NOISE_ERROR_RATIO * resolutionHz) / (peak.frequencyHz * Math.sqrt(peak.prominence));
-    const variance = MODEL_ERROR ** 2 + noiseError ** 2;
+    const interferenceError =
+      (INTERFERENCE_ERROR_RATIO * resolutionHz * peak.backgroundRatio) / peak.frequencyHz;
+    const variance = MODEL_ERROR ** 2 + noiseError ** 2 + interferenceError ** 2;
     return {
       x: (number * number - 1) / 2,
       y: Math.log(peak.frequencyHz / number),
-      weight: peak.novelty ** 2 / variance,
+      weight: 1 / variance,
     };
   });
 
