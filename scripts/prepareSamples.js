@@ -59,7 +59,7 @@ function prepareSample(recordingsDirectory, { midi, recordingName }) {
   const recording = RECORDINGS[recordingName];
   const { t60Sec, durationSec } = REGISTERS.find(({ maxMidi }) => midi <= maxMidi);
   const fundamentalHz = convertMidiToHz(midi);
-  const speed = fundamentalHz / recording.measuredHz;
+  const speed = convertMidiToHz(midi + (recording.trimCents ?? 0) / 100) / recording.measuredHz;
 
   const inputPath = path.join(recordingsDirectory, `${recordingName}-pluck.wav`);
   const attack = trimToAttack(readRecording(inputPath, recording, speed));

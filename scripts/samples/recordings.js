@@ -1,19 +1,20 @@
 // `measuredHz` is the fundamental of the partial series. `cleanDurationSec` ends before handling
-// noise or the next pluck. `notchesHz` are other strings that ring underneath.
+// noise or the next pluck. `notchesHz` are other strings that ring underneath. `trimCents`
+// offsets a recording that both the pitch detector and autocorrelation read away from `measuredHz`.
 export const RECORDINGS = {
-  D2: { measuredHz: 72.71, cleanDurationSec: 2.7, notchesHz: [173, 259] },
+  D2: { measuredHz: 72.71, trimCents: -3, cleanDurationSec: 2.7, notchesHz: [173, 259] },
   G2: { measuredHz: 97.88, cleanDurationSec: 2.6 },
   A2: { measuredHz: 110.08, cleanDurationSec: 1.8 },
-  C3: { measuredHz: 130.21, cleanDurationSec: 1.6 },
+  C3: { measuredHz: 130.21, trimCents: -3, cleanDurationSec: 1.6 },
   D3: { measuredHz: 146.09, cleanDurationSec: 2.2, notchesHz: [174, 196, 390] },
   F3: { measuredHz: 174.02, cleanDurationSec: 2.4 },
-  G3: { measuredHz: 196.14, cleanDurationSec: 2.2 },
+  G3: { measuredHz: 196.14, trimCents: 2, cleanDurationSec: 2.2 },
   A3: { measuredHz: 219.56, cleanDurationSec: 3 },
   C4: { measuredHz: 260.95, cleanDurationSec: 2.1 },
-  D4: { measuredHz: 293.74, cleanDurationSec: 2 },
+  D4: { measuredHz: 293.74, trimCents: 3, cleanDurationSec: 2 },
   F4: { measuredHz: 348.9, cleanDurationSec: 2 },
   G4: { measuredHz: 391.94, cleanDurationSec: 1.3 },
-  C5: { measuredHz: 523.53, cleanDurationSec: 1.4 },
+  C5: { measuredHz: 523.53, trimCents: 2, cleanDurationSec: 1.4 },
   D5: { measuredHz: 587.16, cleanDurationSec: 1.4 },
 };
 
