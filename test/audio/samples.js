@@ -3,31 +3,54 @@ import { readFile } from "node:fs/promises";
 
 import { OfflineAudioContext } from "node-web-audio-api";
 
-import { SAMPLES } from "../../scripts/samples/recordings.js";
+import { RECORDINGS, SAMPLES } from "../../scripts/samples/recordings.js";
+import { createPitchDetector } from "../../src/audio/pitchDetector.js";
 import { createSampler } from "../../src/audio/sampler.js";
-import { getNoteName } from "../../src/audio/tunings.js";
-import { SAMPLE_RATE } from "./signals.js";
+import { convertMidiToHz, getNoteName } from "../../src/audio/tunings.js";
+import { renderAudio } from "./renderAudio.js";
+import { collectReadings, measurePeak, SAMPLE_RATE } from "./signals.js";
 
-/** The bundled samples' paths, relative to the repository root. */
-export const SAMPLE_FILES = SAMPLES.map(({ midi }) => ({
+/**
+ * The bundled samples. `filePath` is relative to the repository root. `referenceHz` is the pitch by
+ * the recording's original measurement, which is independent of the pitch detector.
+ */
+export const SAMPLE_FILES = SAMPLES.map(({ midi, recordingName }) => ({
   midi,
+  referenceHz: convertMidiToHz(midi + (RECORDINGS[recordingName].trimCents ?? 0) / 100),
   filePath: path.join("assets", "samples", `${getNoteName(midi)}.wav`),
 }));
 
-/** Decodes the bundled samples at SAMPLE_RATE, as `[{ midi, buffer }]`. */
+/** Decodes the bundled samples at SAMPLE_RATE, as `[{ midi, referenceHz, buffer }]`. */
 export function loadSamples() {
   const audioContext = new OfflineAudioContext(1, 1, SAMPLE_RATE);
   return Promise.all(
-    SAMPLE_FILES.map(async ({ midi, filePath }) => {
+    SAMPLE_FILES.map(async ({ filePath, ...sample }) => {
       const bytes = Uint8Array.from(await readFile(filePath));
-      return { midi, buffer: await audioContext.decodeAudioData(bytes.buffer) };
+      return { ...sample, buffer: await audioContext.decodeAudioData(bytes.buffer) };
     }),
   );
 }
 
-/** Renders what `play(sampler)` schedules, and returns the output's samples. */
+/** Renders what `play(sampler, runAt)` schedules, and returns the output's samples. */
 export async function renderSampler({ samples, durationSec }, play) {
-  const audioContext = new OfflineAudioContext(1, durationSec * SAMPLE_RATE, SAMPLE_RATE);
-  play(createSampler({ audioContext, samples }));
-  return Float32Array.from((await audioContext.startRendering()).getChannelData(0));
+  const rendering = await renderAudio(
+    { durationSec, sampleRate: SAMPLE_RATE, tickIntervalSec: null },
+    ({ audioContext, runAt }) => play(createSampler({ audioContext, samples }), runAt),
+  );
+  return Float32Array.from(rendering.samples);
+}
+
+/** Returns the median of the detector's readings from 0.3 s on, in Hz. */
+export function measurePitch(samples) {
+  const readingsHz = collectReadings(createPitchDetector({ sampleRate: SAMPLE_RATE }), samples)
+    .filter(({ timeSec, frequencyHz }) => timeSec >= 0.3 && frequencyHz !== null)
+    .map(({ frequencyHz }) => frequencyHz)
+    .sort((first, second) => first - second);
+  return readingsHz[Math.floor(readingsHz.length / 2)];
+}
+
+/** Returns the time before the signal first reaches a tenth of its peak. */
+export function measureLeadingSilenceSec(samples) {
+  const threshold = measurePeak(samples) / 10;
+  return samples.findIndex((value) => Math.abs(value) >= threshold) / SAMPLE_RATE;
 }

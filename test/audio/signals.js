@@ -1,36 +1,37 @@
-// Medians of recorded plucks. `sharpCents` is the pitch excess at 70 ms and at 300 ms.
+// Medians of recorded plucks. `sharpCents` is the pitch excess just after the attack.
 const REGISTERS = [
   {
     maxHz: 135,
     t60Sec: 5.7,
     inharmonicity: 1.6e-4,
-    sharpCents: [3.1, 2.3],
+    sharpCents: 3.1,
     partialsDb: [-21, -8, -6, -6, -7, -10, -11, -13, -16, -12],
   },
   {
     maxHz: 270,
     t60Sec: 5,
     inharmonicity: 7.6e-5,
-    sharpCents: [2.7, 1],
+    sharpCents: 2.7,
     partialsDb: [-10, -6, -4, -3, -9, -10, -15, -22, -24, -26],
   },
   {
     maxHz: 540,
     t60Sec: 3.4,
     inharmonicity: 7.7e-5,
-    sharpCents: [1.1, 0.2],
+    sharpCents: 1.1,
     partialsDb: [0, -6, -15, -12, -19, -21, -25, -31, -30, -36],
   },
   {
     maxHz: Infinity,
     t60Sec: 2.8,
     inharmonicity: 5.1e-5,
-    sharpCents: [1.2, -0.2],
+    sharpCents: 1.2,
     partialsDb: [0, -5, -11, -20, -24, -28, -32, -34, -31, -33],
   },
 ];
 const PARTIAL_SPREAD_DB = 5;
 const DECAY_INCREASE_PER_PARTIAL = 0.15;
+const GLIDE_DECAY_SEC = 0.2;
 const PICK_NOISE_SEC = 0.004;
 
 export const SAMPLE_RATE = 48000;
@@ -94,27 +95,33 @@ export function createNoise({ length, rms, smoothing = 0, seed = 1 }) {
   return scaleSignal(noise, rms / measureRms(noise));
 }
 
+/** Adds noise `snrDb` below the RMS of the whole of `samples`. */
+export function addNoise(samples, { snrDb, ...noiseOptions }) {
+  const rms = measureRms(samples) / 10 ** (snrDb / 20);
+  const noise = createNoise({ length: samples.length, rms, ...noiseOptions });
+  return samples.map((value, index) => value + noise[index]);
+}
+
 /**
  * Returns a decaying stiff-string pluck with randomised partial levels, phases and inharmonicity.
- * `hasPitchGlide` makes it start sharp as real strings do.
+ * It starts sharp and settles on `frequencyHz`, as a real string does.
  */
 export function createPluck({
   frequencyHz,
   durationSec = 1,
   peak = 0.5,
   seed = 1,
-  hasPitchGlide = false,
   sampleRate = SAMPLE_RATE,
 }) {
   const getRandom = createRandom(seed);
   const register = REGISTERS.find(({ maxHz }) => frequencyHz < maxHz);
   const inharmonicity = register.inharmonicity * 1.5 ** getRandom();
-  const glideRatio = hasPitchGlide ? 2 ** (register.sharpCents[0] / 1200) - 1 : 0;
+  const glideRatio = 2 ** (register.sharpCents / 1200) - 1;
   const { exp, sin } = Math;
   const samples = new Float32Array(Math.round(durationSec * sampleRate));
   const warpedTimes = Float64Array.from(samples, (_, index) => {
     const timeSec = index / sampleRate;
-    return timeSec + glideRatio * 0.2 * (1 - exp(-timeSec / 0.2));
+    return timeSec + glideRatio * GLIDE_DECAY_SEC * (1 - exp(-timeSec / GLIDE_DECAY_SEC));
   });
 
   register.partialsDb.forEach((levelDb, index) => {
@@ -138,7 +145,11 @@ export function createPluck({
 }
 
 /** Feeds `samples` to `detector` in blocks, and returns `{ timeSec, frequencyHz }` for each. */
-export function collectReadings(detector, samples, { blockSize = 2048, sampleRate = SAMPLE_RATE }) {
+export function collectReadings(
+  detector,
+  samples,
+  { blockSize = 2048, sampleRate = SAMPLE_RATE } = {},
+) {
   const readings = [];
   for (let end = blockSize; end <= samples.length; end += blockSize) {
     const frequencyHz = detector.detectPitch(samples.subarray(end - blockSize, end));
