@@ -30,7 +30,7 @@ CREATE TABLE score_details (
   licence text NOT NULL,
   pages json NOT NULL,
   playback json,
-  file_name text NOT NULL,
+  file_path text NOT NULL,
   input_hash text NOT NULL,
   content_hash text NOT NULL
 );

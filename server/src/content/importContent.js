@@ -1,4 +1,5 @@
 import { availableParallelism } from "node:os";
+import path from "node:path";
 import { isConnectionError } from "../database/connectionErrors.js";
 import { assertScoresTable, findImportByInputHash } from "../modules/scores/editorRepository.js";
 import { findSources } from "./findSources.js";
@@ -31,15 +32,19 @@ async function prepareScore(context, source) {
   const { parseScore } = await import("./parseScore.js");
   const { renderScore } = await import("./renderScore.js");
   const { publishScore } = await import("./publishScore.js");
-  const { metadata, score } = parseScore(input);
+  const { metadata, isIdDerived, score } = parseScore(input);
   reserveId(context, metadata.id, source.filePath);
   return async () => {
     const rendering = await renderScore({ metadata, score }, input);
-    return { id: metadata.id, ...(await publishScore(context, { input, metadata, rendering })) };
+    const result = await publishScore(context, { input, metadata, isIdDerived, rendering });
+    return { id: metadata.id, ...result };
   };
 }
 
-async function prepareLesson({ pool, dryRun }, { filePath }) {
+async function prepareLesson(context, { filePath }) {
+  const { pool, dryRun } = context;
+  // A lesson's id is its file name. The extension keeps it apart from a score's id.
+  reserveId(context, path.basename(filePath).toLowerCase(), filePath);
   const { importLessonFile } = await import("../modules/technique-lessons/importLesson.js");
   return () => importLessonFile({ pool, filePath, dryRun });
 }

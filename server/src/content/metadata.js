@@ -1,5 +1,4 @@
 import { normaliseSearchText } from "../modules/scores/searchTerms.js";
-import { ImportError } from "./ImportError.js";
 import { METADATA_FIELDS } from "./metadataFields.js";
 
 const MAX_QUOTED_LENGTH = 60;
@@ -41,10 +40,12 @@ function deriveId(title = "") {
 
 /**
  * Merges the metadata in a notation file with `givenTexts`, which take precedence, and applies the
- * defaults. Throws an ImportError that names every invalid value and every missing option.
+ * defaults. Returns `{ metadata, isIdDerived, messages }`, with a message for every invalid value
+ * and every missing option.
  */
 export function resolveMetadata(embeddedValues, givenTexts) {
   const texts = { ...cleanValues(embeddedValues), ...givenTexts };
+  const isIdDerived = texts.id === undefined;
   texts.id ??= deriveId(texts.title) ?? deriveId(texts.titlePinyin);
   const { values, messages } = parseValues(texts);
 
@@ -56,6 +57,5 @@ export function resolveMetadata(embeddedValues, givenTexts) {
       messages.push(`${name} is missing; pass --${name} <${description}>`);
     }
   }
-  if (messages.length > 0) throw new ImportError(...messages);
-  return metadata;
+  return { metadata, isIdDerived, messages };
 }

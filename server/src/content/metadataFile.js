@@ -27,7 +27,7 @@ const PROPERTIES_BY_KEY = new Map([
 function parseMapping(text, fileName) {
   let document;
   try {
-    document = parse(text, YAML_OPTIONS);
+    document = parse(text.replace(/\r\n?/g, "\n"), YAML_OPTIONS);
   } catch (error) {
     throw new ImportError(`${fileName} is not valid YAML: ${error.message.split(":\n")[0]}`);
   }

@@ -10,21 +10,42 @@ function parseNotation({ format, fileName, data }, options) {
   return parseMusicXml(decodeBuffer(format === "mxl" ? unpackMxl(data) : data), options);
 }
 
-/** Validates a score's input. Returns `{ metadata, score }`; `score` is null for a scan. */
-export function parseScore(input) {
-  const { values } = parseValues(input.givenTexts);
+/** Adds the metadata's problems to those of the music, so that one run lists both. */
+function addMetadataProblems(error, givenTexts) {
+  if (!error.metadata) return error;
+  // Notation always supplies the key, once its other problems are fixed.
+  const { messages } = resolveMetadata({ ...error.metadata, key: "D" }, givenTexts);
+  error.problems.push(...new ImportError(...messages).problems);
+  return error;
+}
+
+function parseMusic(input) {
+  const { key, techniqueIds, transposeToKey } = parseValues(input.givenTexts).values;
   if (input.format === "scan") {
-    if (values.transposeToKey) throw new ImportError("a scan cannot be transposed");
-    return { metadata: resolveMetadata({}, input.givenTexts), score: null };
+    if (transposeToKey) throw new ImportError("a scan cannot be transposed");
+    return { metadata: {}, score: null };
   }
-  if (values.techniqueIds) {
+  if (techniqueIds) {
     throw new ImportError("techniques applies only to scans; mark techniques in the notation");
   }
-  const { metadata, score } = parseNotation(input, { transposeToKey: values.transposeToKey });
-  if (values.key && values.key !== metadata.key) {
+  let music;
+  try {
+    music = parseNotation(input, { transposeToKey });
+  } catch (error) {
+    throw addMetadataProblems(error, input.givenTexts);
+  }
+  if (key && key !== music.metadata.key) {
     throw new ImportError(
-      `key is ${values.key} but the notation is in ${metadata.key}; use --transpose-to to change it`,
+      `key is ${key} but the notation is in ${music.metadata.key}; use --transpose-to to change it`,
     );
   }
-  return { metadata: resolveMetadata(metadata, input.givenTexts), score };
+  return music;
+}
+
+/** Validates a score's input. Returns `{ metadata, isIdDerived, score }`; a scan's score is null. */
+export function parseScore(input) {
+  const { metadata: embeddedValues, score } = parseMusic(input);
+  const { metadata, isIdDerived, messages } = resolveMetadata(embeddedValues, input.givenTexts);
+  if (messages.length > 0) throw new ImportError(...messages);
+  return { metadata, isIdDerived, score };
 }

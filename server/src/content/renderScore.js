@@ -1,7 +1,5 @@
 import sharp from "sharp";
 import { engraveScore, renderCover } from "../notation/index.js";
-import { ImportError } from "./ImportError.js";
-import { MAX_PAGE_COUNT } from "./limits.js";
 import { convertScannedPages } from "./scannedPages.js";
 
 // No image is processed twice, so the operation cache would only retain memory.
@@ -9,9 +7,6 @@ sharp.cache(false);
 
 async function renderNotation(metadata, score) {
   const { pages, playback, techniqueIds, durationSec } = await engraveScore({ metadata, score });
-  if (pages.length > MAX_PAGE_COUNT) {
-    throw new ImportError(`the score has ${pages.length} pages; the limit is ${MAX_PAGE_COUNT}`);
-  }
   return {
     pages: pages.map((page) => ({ ...page, extension: "png" })),
     playback,

@@ -54,5 +54,5 @@ export async function readScoreInput({ format, filePath, metadataPath }, overrid
   for (const pagePath of pagePaths) {
     hash.update(await readFileWithinLimit(pagePath, MAX_SCAN_BYTES));
   }
-  return { format, fileName, data, pagePaths, givenTexts, inputHash: hash.digest("hex") };
+  return { format, filePath, fileName, data, pagePaths, givenTexts, inputHash: hash.digest("hex") };
 }

@@ -1,10 +1,15 @@
 import assert from "node:assert/strict";
+import { readFile } from "node:fs/promises";
+import path from "node:path";
 import { after, beforeEach, test } from "node:test";
 import { strToU8, zipSync } from "fflate";
+import { CONTENT_DIRECTORY } from "../../dev/prepareDatabase.js";
+import { importContent } from "../../src/content/importContent.js";
 import { setScoreWithdrawn } from "../../src/modules/scores/editorRepository.js";
 import { createTestApp } from "../support/createTestApp.js";
 import {
   createAbc,
+  createDirectory,
   getStatuses,
   importFiles,
   listProblems,
@@ -12,6 +17,7 @@ import {
   PLAIN_ABC,
   REQUIRED_OVERRIDES,
   REQUIRED_YAML,
+  writeFiles,
 } from "./support.js";
 
 const app = await createTestApp({ after });
@@ -48,6 +54,10 @@ const EQUIVALENT_FILES = {
   "the same file": { "tune.abc": createAbc() },
   "CRLF, a byte-order mark and blank lines": {
     "tune.abc": `\ufeff${createAbc().replaceAll("\n", "\r\n\r\n")}`,
+  },
+  "a metadata file with CR line ends": {
+    "tune.abc": createAbc(),
+    "tune.yaml": "\ufeffEra: Classic\r\rlicense: CC0-1.0\r",
   },
   "a Chinese, spaced, upper-case file name": { "子目录/茉莉花 副本.ABC": createAbc() },
 };
@@ -116,6 +126,18 @@ test("another file takes a stored id only with the replace option", async (t) =>
 
   assert.match(refusal.problems[0].message, /imported from a\.abc; pass --replace/);
   assert.equal(update.status, "updated");
+});
+
+test("an edited title does not add a second score under a derived id", async (t) => {
+  const directory = await createDirectory(t, { "a.abc": PLAIN_ABC });
+  const options = { pool, paths: [directory], overrides: REQUIRED_OVERRIDES };
+  await importContent(options);
+  await writeFiles(directory, { "a.abc": PLAIN_ABC.replace("Plain", "New") });
+
+  let result;
+  await importContent({ ...options, onProgress: (fileResult) => (result = fileResult) });
+
+  assert.match(result.problems[0].message, /pass --id plain-tune to update/);
 });
 
 test("a withdrawn score stays withdrawn through imports", async (t) => {
@@ -210,3 +232,10 @@ for (const [description, files, expectedProblem] of REFUSALS) {
     assert.match(await listProblems(t, files), expectedProblem);
   });
 }
+
+test("imports a lesson, and refuses a second one with its id", async (t) => {
+  const lesson = await readFile(path.join(CONTENT_DIRECTORY, "lessons/tuo.lesson.yaml"));
+  const files = { "a/tuo.lesson.yaml": lesson, "b/tuo.lesson.yaml": lesson };
+
+  assert.deepEqual(getStatuses(await importFiles(t, files, { pool })), ["created", "failed"]);
+});

@@ -19,7 +19,7 @@ export async function insertScore(pool, fields) {
     description: "",
     source: "Test fixture",
     licence: "CC0-1.0",
-    fileName: `${fields.id}.abc`,
+    filePath: `${fields.id}.abc`,
     inputHash: "",
     contentHash: "",
     ...fields,

@@ -1,21 +1,30 @@
 // The queries of the editors' commands.
 
-const IMPORT_QUERY = `
-  SELECT id, title, file_name AS "fileName", content_hash AS "contentHash",
-    withdrawn_at IS NOT NULL AS "isWithdrawn"
-  FROM scores JOIN score_details ON score_id = id`;
-
 /** Rejects when the database is unreachable or not migrated. */
 export async function assertScoresTable(client) {
   await client.query("SELECT FROM scores LIMIT 0");
 }
 
-export async function findImportById(client, id) {
-  return (await client.query(`${IMPORT_QUERY} WHERE id = $1`, [id])).rows[0] ?? null;
+async function findImport(client, column, value) {
+  const { rows } = await client.query(
+    `SELECT id, title, file_path AS "filePath", content_hash AS "contentHash",
+       withdrawn_at IS NOT NULL AS "isWithdrawn"
+     FROM scores JOIN score_details ON score_id = id WHERE ${column} = $1 LIMIT 1`,
+    [value],
+  );
+  return rows[0] ?? null;
 }
 
-export async function findImportByInputHash(client, inputHash) {
-  return (await client.query(`${IMPORT_QUERY} WHERE input_hash = $1`, [inputHash])).rows[0] ?? null;
+export function findImportById(client, id) {
+  return findImport(client, "id", id);
+}
+
+export function findImportByInputHash(client, inputHash) {
+  return findImport(client, "input_hash", inputHash);
+}
+
+export function findImportByFilePath(client, filePath) {
+  return findImport(client, "file_path", filePath);
 }
 
 /** Serialises the transactions that import `id`, including those that would create its row. */
@@ -23,10 +32,10 @@ export async function lockScoreId(client, id) {
   await client.query("SELECT pg_advisory_xact_lock(hashtext('scores'), hashtext($1))", [id]);
 }
 
-export async function updateImportInput(client, id, { fileName, inputHash }) {
+export async function updateImportInput(client, id, { filePath, inputHash }) {
   await client.query(
-    "UPDATE score_details SET file_name = $2, input_hash = $3 WHERE score_id = $1",
-    [id, fileName, inputHash],
+    "UPDATE score_details SET file_path = $2, input_hash = $3 WHERE score_id = $1",
+    [id, filePath, inputHash],
   );
 }
 
@@ -71,7 +80,7 @@ export async function saveScore(client, score) {
     licence: score.licence,
     pages: JSON.stringify(score.pages),
     playback: score.playback && JSON.stringify(score.playback),
-    file_name: score.fileName,
+    file_path: score.filePath,
     input_hash: score.inputHash,
     content_hash: score.contentHash,
   });

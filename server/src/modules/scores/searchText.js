@@ -2,16 +2,16 @@ import { Converter } from "opencc-js";
 import { normaliseSearchText } from "./searchTerms.js";
 
 const convertToSimplified = Converter({ from: "tw", to: "cn" });
-const TRADITIONAL_CONVERTERS = ["tw", "hk", "t"].map((to) => Converter({ from: "cn", to }));
+// Only this converter loads the large phrase dictionary. The regional forms derive from its output.
+const convertToTraditional = Converter({ from: "cn", to: "t" });
+const REGIONAL_CONVERTERS = ["tw", "hk"].map((to) => Converter({ from: "t", to }));
 
 function getChineseSpellings(text) {
   if (!/\p{Script=Han}/u.test(text)) return [text];
   const simplifiedText = convertToSimplified(text);
-  return [
-    text,
-    simplifiedText,
-    ...TRADITIONAL_CONVERTERS.map((convert) => convert(simplifiedText)),
-  ];
+  const traditionalText = convertToTraditional(simplifiedText);
+  const regionalTexts = REGIONAL_CONVERTERS.map((convert) => convert(traditionalText));
+  return [text, simplifiedText, traditionalText, ...regionalTexts];
 }
 
 /** Returns the syllables spaced and joined, with ü both as u and as the v of pinyin keyboards. */
