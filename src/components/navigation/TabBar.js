@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg, { Path, Rect } from "react-native-svg";
 import { colors, contentColumn, PRESSED_OPACITY, radii } from "@/theme";
 import { Icon } from "../Icon";
 import { BridgeIcon } from "../illustrations/BridgeIcon";
@@ -24,6 +24,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View aria-hidden style={styles.background}>
         <Svg width={width} height={height}>
+          <Rect y={1} width={width} height={height} fill={colors.background} />
           <Path
             d={getOutlinePath(width, height)}
             fill={colors.surface}
