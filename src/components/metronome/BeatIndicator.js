@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import { colors, radii } from "@/theme";
 
 /** Returns 1 on the beat, falling to 0 halfway through it. */
@@ -9,15 +9,15 @@ function getPulse(position) {
 }
 
 function BeatDot({ index, position, restingBeatCount, isAccented, size }) {
-  const dotStyle = useAnimatedStyle(() => {
-    const current = position.get();
-    const isCurrent = current?.beatIndex === index;
-    return {
-      display: index < (current?.beatCount ?? restingBeatCount) ? "flex" : "none",
-      backgroundColor: isCurrent ? colors.accent.fill : colors.bannerControl,
-      transform: [{ scale: isCurrent ? 1 + 0.25 * getPulse(current) : 1 }],
-    };
-  });
+  // Derived primitives notify only on a change, so an idle dot does no work on a frame.
+  const isShown = useDerivedValue(() => index < (position.get()?.beatCount ?? restingBeatCount));
+  const isLit = useDerivedValue(() => position.get()?.beatIndex === index);
+  const pulse = useDerivedValue(() => (isLit.get() ? getPulse(position.get()) : 0));
+  const dotStyle = useAnimatedStyle(() => ({
+    display: isShown.get() ? "flex" : "none",
+    backgroundColor: isLit.get() ? colors.accent.fill : colors.bannerControl,
+    transform: [{ scale: 1 + 0.25 * pulse.get() }],
+  }));
   const diameter = isAccented ? size * 1.2 : size;
   return (
     <Animated.View

@@ -1,11 +1,11 @@
-import { useIsFocused } from "expo-router";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { createTapTempo } from "@/audio/tapTempo";
 import { Button } from "@/components/Button";
 import { BannerCard } from "@/components/Card";
 import { useContentPadding } from "@/components/Screen";
 import { useBeatPosition } from "@/hooks/useBeatPosition";
+import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import { radii, spacing } from "@/theme";
 import { BeatIndicator, BeatOutline } from "./BeatIndicator";
 import { PresetChips } from "./PresetChips";
@@ -19,23 +19,35 @@ const MAX_DIAL_SIZE = 400;
 /** Leaves room for Start above the tab bar on a short screen. */
 function useDialSize() {
   const { width, height } = useWindowDimensions();
-  return Math.round(Math.max(MIN_DIAL_SIZE, Math.min(MAX_DIAL_SIZE, width - 110, height * 0.33)));
+  return Math.round(Math.max(MIN_DIAL_SIZE, Math.min(MAX_DIAL_SIZE, width - 110, height * 0.31)));
 }
 
 function TapTempoButton({ onChange }) {
   const [tapTempo] = useState(createTapTempo);
+  const isTapRecordedRef = useRef(false);
 
   function recordTap() {
     const bpm = tapTempo.recordTap(performance.now());
     if (bpm !== null) onChange(bpm);
   }
 
+  // A finger marks the beat as it lands. A screen reader's activation has no press-in.
+  function handlePressIn() {
+    isTapRecordedRef.current = true;
+    recordTap();
+  }
+
+  function handlePress() {
+    if (!isTapRecordedRef.current) recordTap();
+    isTapRecordedRef.current = false;
+  }
+
   return (
     <Button
       variant="secondary"
       label="Tap tempo"
-      onPressIn={recordTap}
-      onAccessibilityTap={recordTap}
+      onPressIn={handlePressIn}
+      onPress={handlePress}
       style={styles.tapButton}
     />
   );
@@ -46,9 +58,9 @@ export function MetronomePanel({ metronome }) {
   const { settings, updateSettings, previewBpm, transport, isPlaying, togglePlayback } = metronome;
   const contentPadding = useContentPadding();
   const dialSize = useDialSize();
-  const isFocused = useIsFocused();
+  const isScreenVisible = useIsScreenVisible();
   const position = useBeatPosition(transport, {
-    isEnabled: isPlaying && isFocused,
+    isEnabled: isPlaying && isScreenVisible,
     visualDelayMs: settings.visualDelayMs,
   });
   const changeBpm = (bpm) => updateSettings({ bpm });

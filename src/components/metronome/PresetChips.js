@@ -26,7 +26,11 @@ export function PresetChips({ settings, onApply }) {
           />
         ))}
         {presets.length > 0 && (
-          <Chip icon="pencil" label="Edit presets" onPress={() => router.push("/presets")} />
+          <Chip
+            icon="create-outline"
+            label="Edit presets"
+            onPress={() => router.push("/presets")}
+          />
         )}
       </ChipRow>
       {newPreset && <PresetNameDialog preset={newPreset} onClose={() => setNewPreset(null)} />}

@@ -47,7 +47,7 @@ export function PresetNameDialog({ preset, onClose }) {
         <Dialog
           isVisible
           onClose={onClose}
-          icon={preset.id ? "pencil" : "bookmark"}
+          icon={preset.id ? "create" : "bookmark"}
           title={preset.id ? "Rename preset" : "Save preset"}
           message={describePreset(preset)}
           primaryAction={{ label: "Save", isLoading: isSubmitting, onPress: submitForm }}

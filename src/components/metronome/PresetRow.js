@@ -19,7 +19,7 @@ export function PresetRow({ preset, onApply, onRename, onDelete }) {
           {description}
         </Text>
       </Pressable>
-      <IconButton icon="pencil-outline" label={`Rename ${preset.name}`} onPress={onRename} />
+      <IconButton icon="create-outline" label={`Rename ${preset.name}`} onPress={onRename} />
       <IconButton
         icon="trash-outline"
         color={colors.danger.fill}

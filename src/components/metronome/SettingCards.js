@@ -73,7 +73,7 @@ export function ClickCard({ settings, onChange }) {
       />
       <StepperRow
         label="Light delay"
-        description="Match a Bluetooth speaker"
+        description="For Bluetooth speakers"
         value={settings.visualDelayMs}
         min={0}
         max={MAX_VISUAL_DELAY_MS}

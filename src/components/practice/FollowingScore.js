@@ -1,20 +1,24 @@
 import { useState } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import { PageImage } from "@/components/scores/PageImage";
+import { Text } from "@/components/Text";
 import { colors, spacing } from "@/theme";
 import { formatBar } from "./barLabels";
 import { layOutScore } from "./scoreLayout";
 import { useScoreScroll } from "./useScoreScroll";
 
 const HIGHLIGHT_RADIUS = 10;
+const COUNT_IN_HEIGHT = 18;
 
 /** Fills the bar being played. At rest and during the count-in it outlines the start bar. */
 function BarCursor({ barRects, position, startBarIndex }) {
+  const barIndex = useDerivedValue(() => position.get()?.barIndex ?? startBarIndex);
+  // Null at rest.
+  const isCountIn = useDerivedValue(() => position.get()?.isCountIn ?? null);
   const cursorStyle = useAnimatedStyle(() => {
-    const current = position.get();
-    const { left, top, width, height } = barRects[current?.barIndex ?? startBarIndex];
-    const isSounding = Boolean(current) && !current.isCountIn;
+    const { left, top, width, height } = barRects[barIndex.get()];
+    const isSounding = isCountIn.get() === false;
     return {
       width,
       height,
@@ -22,7 +26,17 @@ function BarCursor({ barRects, position, startBarIndex }) {
       backgroundColor: `${colors.accent.fill}${isSounding ? "59" : "00"}`,
     };
   });
-  return <Animated.View testID="bar-cursor" style={[styles.cursor, cursorStyle]} />;
+  const countInStyle = useAnimatedStyle(() => ({ opacity: isCountIn.get() ? 1 : 0 }));
+
+  return (
+    <Animated.View aria-hidden testID="bar-cursor" style={[styles.cursor, cursorStyle]}>
+      <Animated.View style={[styles.countIn, countInStyle]}>
+        <Text variant="captionBold" numberOfLines={1} maxFontSizeMultiplier={1}>
+          Count-in
+        </Text>
+      </Animated.View>
+    </Animated.View>
+  );
 }
 
 function ScorePages({
@@ -68,6 +82,9 @@ function ScorePages({
         ))}
         <BarCursor barRects={barRects} position={position} startBarIndex={startBarIndex} />
       </View>
+      <Text variant="caption" color={colors.textSecondary} align="center">
+        Tap any bar to start from there
+      </Text>
     </ScrollView>
   );
 }
@@ -107,5 +124,16 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.accent.fill,
     pointerEvents: "none",
+  },
+  countIn: {
+    position: "absolute",
+    top: -COUNT_IN_HEIGHT,
+    left: spacing.sm,
+    width: 72,
+    height: COUNT_IN_HEIGHT,
+    alignItems: "center",
+    borderTopLeftRadius: HIGHLIGHT_RADIUS,
+    borderTopRightRadius: HIGHLIGHT_RADIUS,
+    backgroundColor: colors.accent.fill,
   },
 });

@@ -15,6 +15,7 @@ function PracticeTimer({ title, session }) {
   const [elapsedSec, setElapsedSec] = useState(0);
   const isPaused = session.phase === "paused";
   const elapsedText = formatDuration(elapsedSec);
+  const caption = isPaused ? "Timer paused" : title;
 
   useEffect(() => {
     const refreshTime = () => setElapsedSec(Math.floor(stopwatch.getElapsedSec()));
@@ -25,7 +26,7 @@ function PracticeTimer({ title, session }) {
   return (
     <Pressable
       role="button"
-      aria-label={`${isPaused ? "Resume" : "Pause"} timer, ${elapsedText}`}
+      aria-label={`${isPaused ? "Resume" : "Pause"} timer: ${elapsedText} ${caption}`}
       onPress={isPaused ? session.resumeTimer : session.pauseTimer}
       style={({ pressed }) => [styles.timer, pressed && styles.pressed]}
     >
@@ -44,7 +45,7 @@ function PracticeTimer({ title, session }) {
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
       >
-        {isPaused ? "Timer paused" : title}
+        {caption}
       </Text>
     </Pressable>
   );

@@ -8,7 +8,7 @@ import { formatLoop } from "./barLabels";
 
 function describeTrainedBars(loop, bars) {
   return loop
-    ? `The tempo rises each time round the loop: ${formatLoop(loop, bars).toLowerCase()}.`
+    ? `The tempo rises as you repeat ${formatLoop(loop, bars).toLowerCase()}.`
     : "This loops the whole piece. To work on a few bars, choose them with Loop first.";
 }
 

@@ -15,7 +15,9 @@ import { usePracticeSettings } from "./usePracticeSettings";
 const SIDE_COLUMN_WIDTH = 290;
 
 /** Practice for a loaded score. In landscape the timer and the dock move beside the score. */
-export function PracticeView({ score, pageUris }) {
+export function PracticeView(props) {
+  // A revision that arrives mid-session must not move the bars under a running performance.
+  const [{ score, pageUris }] = useState(props);
   const [settings, updateSettings] = usePracticeSettings(score);
   const playback = usePracticePlayback({ score, settings, updateSettings });
   const { transport, isPlaying } = playback;

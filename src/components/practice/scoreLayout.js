@@ -1,6 +1,6 @@
 /** The number of the score's tallest lines that must fit, so that the next one can be read ahead. */
 const MIN_VISIBLE_LINE_COUNT = 2.4;
-const SCROLL_MARGIN = 12;
+const SCROLL_MARGIN = 20;
 
 /** A jump to a distant bar is shown this long before it is played, or for half a bar if less. */
 const JUMP_LEAD_SEC = 1.2;

@@ -1,8 +1,9 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { createMetronome } from "@/audio/metronome";
 import { createScorePlayer } from "@/audio/scorePlayer";
 import { SAMPLER_FAILURE_MESSAGE } from "@/hooks/useListen";
 import { useSamplerStatus } from "@/hooks/useSampler";
+import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
 import { useTransport } from "@/hooks/useTransport";
 
@@ -17,6 +18,7 @@ export function usePracticePlayback({ score, settings, updateSettings }) {
   const { playback, title } = score;
   const { loop, isMelodyOn, visualDelayMs, ...clickSettings } = settings;
   const { sampler, error: samplerError, retry: retrySampler } = useSamplerStatus();
+  const { audio } = useServices();
   const showToast = useToast();
   const [resumeOrderIndex, setResumeOrderIndex] = useState(0);
   const [loopSelection, setLoopSelection] = useState(null);
@@ -29,6 +31,11 @@ export function usePracticePlayback({ score, settings, updateSettings }) {
       else if (position) setResumeOrderIndex(position.orderIndex);
     },
   });
+
+  // Stops the Play tab's metronome, which the dock could not otherwise silence.
+  useEffect(() => {
+    audio.claimSession({ onRevoked() {} }).release();
+  }, [audio]);
 
   const resumeBarIndex = playback?.barOrder[resumeOrderIndex] ?? 0;
 

@@ -77,6 +77,7 @@ export function usePracticeSession({ score, bpm, isPlaying, transport }) {
   }
 
   async function finishSession() {
+    stopwatch.pauseTiming();
     if (getDurationSec() < MIN_SESSION_SEC) {
       transport.stopPlayback();
       showToast(`Practice under ${MIN_SESSION_SEC} seconds isn’t saved.`);
