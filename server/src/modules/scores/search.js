@@ -24,7 +24,7 @@ const decodeCursor = createCursorDecoder([
  * Returns an SQL expression for the ids of the next `search.rowLimit` matches in one tier.
  *
  * A common term fills a page from the next rows in library order, and a rare term has few rows in
- * the n-gram index. PostgreSQL cannot estimate which a term is, so the expression tries a bounded
+ * the n-gram index. PostgreSQL misjudges which a term is, so the expression tries a bounded
  * scan first, and reads the index only when that scan neither fills the page nor reaches the end.
  */
 function buildMatchingIds(search, bindValue) {
@@ -40,40 +40,46 @@ function buildMatchingIds(search, bindValue) {
 
   const nextRows = `${remainingRows} ORDER BY rank, id LIMIT ${SCAN_ROW_LIMIT}`;
   const rowAfterScan = `${remainingRows} ORDER BY rank, id OFFSET ${SCAN_ROW_LIMIT} LIMIT 1`;
-  // OFFSET 0 hides the outer ORDER BY, for which the planner would prefer the order index.
+  // The planner must choose the n-gram index, since any other plan calls get_ngrams for each row.
+  // The subquery hides the term's frequency from it, and OFFSET 0 hides the outer ORDER BY.
   const indexedRows = `${remainingRows}
     AND get_ngrams('t', title_search_text) || get_ngrams('c', composer_search_text)
-      @@ ${bindValue(buildNgramQuery(search))}::tsquery OFFSET 0`;
+      @@ (SELECT ${bindValue(buildNgramQuery(search))}::tsquery) OFFSET 0`;
   return `(
     SELECT CASE WHEN cardinality(scanned_ids) = ${rowLimit} OR NOT EXISTS (${rowAfterScan})
       THEN scanned_ids ELSE ${selectIds(indexedRows)} END
     FROM (SELECT ${selectIds(nextRows)} AS scanned_ids OFFSET 0) AS scan)`;
 }
 
-async function findTierMatches(pool, search) {
-  const values = [];
-  const matchingIds = buildMatchingIds(search, (value) => `$${values.push(value)}`);
-  const { rows } = await pool.query(
-    `SELECT ${SUMMARY_COLUMNS}, ${search.tier} AS tier
-     FROM scores WHERE id = ANY (${matchingIds}::text[]) ORDER BY rank, id`,
-    values,
-  );
-  return rows;
-}
-
 /** Returns one page of the published scores that contain every term of `q` and pass `filters`. */
 export async function searchScores(pool, { q = "", limit, cursor, ...filters }) {
   const terms = getSearchTerms(q);
-  const [firstTier, ...cursorRow] = cursor
+  const [cursorTier, ...cursorRow] = cursor
     ? decodeCursor(cursor)
     : [TITLE_TIER, ...BEFORE_FIRST_ROW];
-  const lastTier = terms.length === 0 ? TITLE_TIER : COMPOSER_TIER;
+  const rowLimit = limit + 1;
+  const values = [];
+  const bindValue = (value) => `$${values.push(value)}`;
 
-  const rows = [];
-  for (let tier = firstTier; tier <= lastTier && rows.length <= limit; tier += 1) {
-    const after = tier === firstTier ? cursorRow : BEFORE_FIRST_ROW;
-    const rowLimit = limit + 1 - rows.length;
-    rows.push(...(await findTierMatches(pool, { terms, filters, tier, after, rowLimit })));
+  function buildTierIds(tier) {
+    if (tier < cursorTier || (tier === COMPOSER_TIER && terms.length === 0))
+      return "ARRAY[]::text[]";
+    const after = tier === cursorTier ? cursorRow : BEFORE_FIRST_ROW;
+    return buildMatchingIds({ terms, filters, tier, after, rowLimit }, bindValue);
   }
+
+  // CASE evaluates the composer tier only when the title tier does not fill the page.
+  const { rows } = await pool.query(
+    `WITH title_tier AS MATERIALIZED (SELECT ${buildTierIds(TITLE_TIER)} AS ids)
+     SELECT ${SUMMARY_COLUMNS},
+       CASE WHEN id = ANY (ids) THEN ${TITLE_TIER} ELSE ${COMPOSER_TIER} END AS tier
+     FROM title_tier, scores
+     WHERE id = ANY ((
+       SELECT ids || CASE WHEN cardinality(ids) < ${bindValue(rowLimit)} THEN ${buildTierIds(COMPOSER_TIER)} END
+       FROM title_tier
+     )::text[])
+     ORDER BY tier, rank, id LIMIT ${bindValue(rowLimit)}`,
+    values,
+  );
   return createPage(rows, limit, (row) => [row.tier, row.rank, row.id]);
 }

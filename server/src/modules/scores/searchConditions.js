@@ -22,16 +22,17 @@ export function buildMatchCondition({ terms, tier, filters }, bindValue) {
     .filter(([name]) => filters[name] !== undefined)
     .map(([name, buildCondition]) => buildCondition(bindValue(filters[name])));
 
-  const patterns = terms.map((term) => bindValue(`%${term.replace(/[\\%_]/g, "\\$&")}%`));
-  const titleConditions = patterns.map((pattern) => `title_search_text LIKE ${pattern}`);
+  const parameters = terms.map((term) => bindValue(term));
+  const buildTitleTest = (parameter) => `strpos(title_search_text, ${parameter}) > 0`;
+  const buildComposerTest = (parameter) => `strpos(composer_search_text, ${parameter}) > 0`;
   if (tier === TITLE_TIER) {
-    conditions.push(...titleConditions);
+    conditions.push(...parameters.map(buildTitleTest));
   } else {
     conditions.push(
-      ...patterns.map(
-        (pattern) => `(composer_search_text LIKE ${pattern} OR title_search_text LIKE ${pattern})`,
+      ...parameters.map(
+        (parameter) => `(${buildComposerTest(parameter)} OR ${buildTitleTest(parameter)})`,
       ),
-      `NOT (${titleConditions.join(" AND ")})`,
+      `NOT (${parameters.map(buildTitleTest).join(" AND ")})`,
     );
   }
   return conditions.join(" AND ") || "true";
