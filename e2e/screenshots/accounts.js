@@ -72,6 +72,12 @@ export async function captureScreens({ stack, createDevice }) {
     await captureScreen(`accounts-${name}`);
   }
 
+  // A toast that fades during a capture fails the contrast scan.
+  async function waitForToast(text) {
+    await page.getByText(text).waitFor();
+    await page.getByText(text).waitFor({ state: "detached" });
+  }
+
   await openApp("/profile");
   await captureWithText("You’re not signed in", "signed-out");
   await openApp("/me");
@@ -99,6 +105,7 @@ export async function captureScreens({ stack, createDevice }) {
   await captureWithText("Enter a year", "profile-error");
   await page.getByLabel("Birth year").fill("2001");
   await pressButton("Save");
+  await waitForToast("We’ve e-mailed your parent");
   await captureWithText("Your birth year changes", "profile-awaiting-parent");
   await page.getByLabel("Display name").fill("Xiaoyu Lin");
   await pressButton("Back");
@@ -124,14 +131,24 @@ export async function captureScreens({ stack, createDevice }) {
     .first()
     .click();
   await page.getByRole("tab", { name: "Me", exact: true }).click();
+  await waitForToast("See Backup on the Me tab");
+  await page.getByText("See Backup below").scrollIntoViewIfNeeded();
   await captureWithText("See Backup below", "backup-rejected");
   await page.getByText("Delete account").scrollIntoViewIfNeeded();
   await captureScreen("accounts-account-menu");
   await pressButton(/^Backup/);
   await captureWithText("Not backed up", "rejected-writes");
-  await pressButton("Close");
+  await pressButton("Discard these changes");
+  await page.getByText("Up to date").waitFor();
+
+  await device.setServerUnreachable(true);
+  await pressButton("Delete account");
+  await captureWithText("You’re offline", "deletion-offline");
+  await pressButton("Back");
+  await captureWithText("Waiting for a connection", "backup-offline");
   await pressButton("Sign out");
   await captureWithText("Sign out?", "sign-out");
+  await device.setServerUnreachable(false);
 
   await captureServerPages(stack, device);
 }

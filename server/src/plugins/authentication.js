@@ -6,7 +6,8 @@ import { findUserByAccessToken } from "../modules/auth/grants.js";
 export default fastifyPlugin(
   async function registerAuthentication(app) {
     app.decorateRequest("user", null);
-    app.addHook("onRequest", async (request, reply) => {
+    // Before the body is read, and after the onRequest hooks that set response headers.
+    app.addHook("preParsing", async (request, reply) => {
       if (!request.routeOptions.schema?.security) return;
       reply.header("cache-control", "no-store");
       const accessToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];

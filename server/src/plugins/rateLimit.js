@@ -36,7 +36,7 @@ export default fastifyPlugin(
       store: createStoreClass(app),
       errorResponseBuilder: (request, { ttl }) => new RateLimitError(ttl),
     });
-    app.addHook("onRequest", async (request) => {
+    app.addHook("preParsing", async (request) => {
       if (!request.user || READ_METHODS.has(request.method)) return;
       await enforceRateLimit(app, RATE_LIMITS.writesPerUser, request.user.id);
     });

@@ -1,8 +1,9 @@
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import { MenuList } from "@/components/MenuList";
 import { Text } from "@/components/Text";
+import { selectSummaries } from "@/store/savedScoresSlice";
 import { discardRejectedWrites, retryRejectedWrites } from "@/store/syncSlice";
 import { colors } from "@/theme";
 import { DetailRow } from "./DetailRow";
@@ -16,6 +17,7 @@ const TYPE_LABELS = {
 
 export function RejectedWritesSheet({ writes, isVisible, onClose }) {
   const dispatch = useDispatch();
+  const scoreSummaries = useSelector(selectSummaries);
 
   function closeWith(createThunk) {
     onClose();
@@ -48,7 +50,11 @@ export function RejectedWritesSheet({ writes, isVisible, onClose }) {
           <DetailRow
             key={writeId}
             title={TYPE_LABELS[type]}
-            description={data ? (data.name ?? data.scoreTitle ?? id) : "Removed on this phone"}
+            description={
+              data
+                ? (data.name ?? data.scoreTitle ?? scoreSummaries[id]?.title ?? id)
+                : "Removed on this phone"
+            }
           />
         ))}
       </MenuList>
