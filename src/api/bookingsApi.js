@@ -72,7 +72,11 @@ export const bookingsApi = api
         onQueryStarted: cacheLearnerBooking,
       }),
       /** Resolves to `{ paymentUrl, returnUrl }`. */
-      startPayment: build.mutation(defineBookingAction("pay")),
+      startPayment: build.mutation({
+        ...defineBookingAction("pay"),
+        // A refusal means that the booking has settled, or has lost its hold.
+        invalidatesTags: (result, error) => (error ? ["Bookings", "Slots"] : []),
+      }),
       cancelBooking: build.mutation(defineBookingAction("cancel")),
       confirmBooking: build.mutation(defineBookingAction("confirm")),
       completeBooking: build.mutation(defineBookingAction("complete")),

@@ -26,7 +26,7 @@ export function ReportProblemButton({ bookingId }) {
         icon="flag"
         tone="accent"
         title="Report a problem"
-        description="Only the Yanzhu team reads this. We reply by e-mail."
+        description="This goes to the Yanzhu team only, and they will write back to you."
         field={MESSAGE_FIELD}
         sendAction={{ label: "Send report" }}
         successMessage="Thank you. We have your report."

@@ -92,7 +92,7 @@ export function FailedStep({ booking, onRetry }) {
       <Button label="See other teachers" onPress={() => router.dismissTo("/teachers")} />
     ) : (
       <>
-        <Button label="Try this time again" icon="refresh" onPress={onRetry} />
+        <Button label="Try again" icon="refresh" onPress={onRetry} />
         <AnotherTimeButton teacherId={booking.teacherId} variant="secondary" />
       </>
     );

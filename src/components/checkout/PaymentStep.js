@@ -89,7 +89,6 @@ export function PaymentStep({ checkout }) {
 const styles = StyleSheet.create({
   page: {
     flex: 1,
-    backgroundColor: colors.surface,
     borderTopWidth: 2,
     borderTopColor: colors.border,
   },

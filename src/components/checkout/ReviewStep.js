@@ -72,7 +72,7 @@ export function ReviewStep({ lesson, checkout, isUnder16 }) {
           A parent or guardian needs to pay. We hold the time once they have answered a question.
         </IconLine>
       )}
-      <IconLine icon="return-down-back">If your teacher cancels, you get a full refund.</IconLine>
+      <IconLine icon="refresh-circle">If your teacher cancels, you get a full refund.</IconLine>
       <UnsavedChangesDialog hasChanges={form.dirty} />
     </Screen>
   );

@@ -1,7 +1,8 @@
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { listPageItems } from "@/api/paging";
 import { radii, spacing } from "@/theme";
 import { Button } from "../Button";
+import { Card } from "../Card";
 import { ErrorState } from "../ErrorState";
 import { useContentPadding } from "../Screen";
 import { Skeleton, SkeletonBlock } from "../Skeleton";
@@ -10,7 +11,17 @@ function CardSkeleton({ label, cardCount }) {
   return (
     <Skeleton label={label}>
       {Array.from({ length: cardCount }, (_, index) => (
-        <SkeletonBlock key={index} height={160} radius={radii.card} />
+        <Card key={index} style={styles.skeletonCard}>
+          <View style={styles.skeletonRow}>
+            <SkeletonBlock width={68} height={68} radius={radii.button} />
+            <View style={styles.skeletonLines}>
+              <SkeletonBlock width="55%" height={18} />
+              <SkeletonBlock width="80%" height={11} />
+              <SkeletonBlock width="45%" />
+            </View>
+          </View>
+          <SkeletonBlock height={40} />
+        </Card>
       ))}
     </Skeleton>
   );
@@ -55,4 +66,7 @@ export function PagedCardList({ query, loadingLabel, header, emptyState, renderC
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
   header: { gap: spacing.md },
+  skeletonCard: { gap: spacing.md },
+  skeletonRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  skeletonLines: { flex: 1, gap: spacing.sm },
 });

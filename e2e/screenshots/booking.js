@@ -1,0 +1,111 @@
+import {
+  chooseFirstSlot,
+  createTeacher,
+  expireHolds,
+  findButton,
+  findPaymentPage,
+  holdSlot,
+  submitPaymentPage,
+} from "../support/bookings.js";
+import { ACCOUNTS, createAccount, signIn } from "../support/signIn.js";
+
+async function captureTeachers(stack, { page, context, openApp, captureScreen, setAirplaneMode }) {
+  const isTeacherRequest = (url) => url.origin === stack.publicUrl && url.pathname === "/teachers";
+  await context.route(isTeacherRequest, () => {});
+  await openApp("/teachers");
+  await page.getByLabel("Loading teachers").waitFor();
+  await captureScreen("teachers-loading");
+  await context.unroute(isTeacherRequest);
+
+  await openApp("/teachers");
+  await page.getByText("Chen Jing").waitFor();
+  await captureScreen("teachers-list");
+  await setAirplaneMode(true);
+  await page.getByText("Connect to see teachers").waitFor();
+  await captureScreen("teachers-offline");
+  await setAirplaneMode(false);
+
+  const { teacherId } = await createTeacher(stack);
+  await openApp(`/teachers/${teacherId}`);
+  await page.getByText("No open times", { exact: true }).waitFor();
+  await captureScreen("teacher-no-times");
+}
+
+async function openTeacher(page) {
+  await page.getByRole("tab", { name: "Teachers" }).click();
+  await page.getByText("Chen Jing").click();
+  await page.getByText("Choose a day").waitFor();
+}
+
+async function capturePayment(stack, { page, captureScreen }) {
+  const captureAfter = async (text, name) => {
+    await page.getByText(text).first().waitFor();
+    await captureScreen(name);
+  };
+  await page
+    .getByRole("radio", { name: /\d times/ })
+    .nth(3)
+    .click();
+  await captureScreen("teacher-detail");
+  await chooseFirstSlot(page);
+  await page.getByLabel("Note for your teacher").fill("I’m learning Jasmine Flower.");
+  await captureAfter(/^Held for/, "booking-confirm");
+
+  await findButton(page, "Pay").click();
+  await findPaymentPage(page).getByLabel("Payment fails").waitFor();
+  await captureScreen("booking-payment");
+  await findButton(page, "Close payment").click();
+  await captureAfter("Stop this payment?", "booking-stop-payment");
+  await findButton(page, "Keep paying").click();
+  await submitPaymentPage(page, "Payment fails");
+  await captureAfter("The payment didn’t go through", "booking-failed");
+
+  await findButton(page, "Try again").click();
+  await findButton(page, "Pay").click();
+  await submitPaymentPage(page, "Bank never answers");
+  await captureAfter("Still confirming", "booking-confirming");
+  await expireHolds(stack);
+  await captureAfter("Time ran out", "booking-timeout");
+
+  await findButton(page, "Try again").click();
+  await findButton(page, "Pay").click();
+  await submitPaymentPage(page);
+  await captureAfter("You’re booked!", "booking-success");
+}
+
+async function captureParentalGate(stack, { page, captureScreen }) {
+  await chooseFirstSlot(page);
+  await page.getByText("A parent or guardian needs to pay").waitFor();
+  await captureScreen("booking-confirm-child");
+  await findButton(page, "Pay").click();
+  await page.getByLabel("Type this number").fill("12");
+  await findButton(page, "Continue").click();
+  await page.getByText("That’s not right").waitFor();
+  await captureScreen("booking-parental-gate");
+}
+
+async function captureTakenSlot(stack, { page, context, captureScreen }) {
+  const otherLearner = await createAccount(stack);
+  await context.route(`${stack.publicUrl}/bookings`, async (route) => {
+    await holdSlot(otherLearner, { id: route.request().postDataJSON().slotId });
+    await route.continue();
+  });
+  await findButton(page, "Back").last().click();
+  await chooseFirstSlot(page);
+  await page.getByText("This time was just taken").waitFor();
+  await captureScreen("booking-taken");
+}
+
+export async function captureScreens({ stack, createDevice }) {
+  const device = await createDevice();
+  await captureTeachers(stack, device);
+  await signIn(device, ACCOUNTS.learner);
+  await openTeacher(device.page);
+  await capturePayment(stack, device);
+  await captureTakenSlot(stack, device);
+
+  const childDevice = await createDevice();
+  await signIn(childDevice, ACCOUNTS.child);
+  await openTeacher(childDevice.page);
+  await captureParentalGate(stack, childDevice);
+}

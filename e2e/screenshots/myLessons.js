@@ -1,0 +1,105 @@
+import {
+  addSlot,
+  backdateBooking,
+  bookSlot,
+  createTeacher,
+  findButton,
+  getInstantInHours,
+  holdSlot,
+} from "../support/bookings.js";
+import { createAccount, signIn } from "../support/signIn.js";
+
+async function createLessons(stack, learner, teacher) {
+  const bookLesson = async (hourCount, note) =>
+    bookSlot(stack, learner, await addSlot(teacher, getInstantInHours(hourCount)), note);
+  await bookLesson(0.1, "I’d like help with the tremolo in Fisherman’s Song.");
+  const confirmedLesson = await bookLesson(72);
+  await teacher.client.post(`/bookings/${confirmedLesson.id}/confirm`);
+  const completedLesson = await bookLesson(200);
+  await backdateBooking(stack, completedLesson.id, 48);
+  await teacher.client.post(`/bookings/${completedLesson.id}/complete`);
+  const cancelledLesson = await bookLesson(220);
+  await teacher.client.post(`/bookings/${cancelledLesson.id}/cancel`, {
+    reason: "I’m playing a concert that evening. Sorry!",
+  });
+  await backdateBooking(stack, cancelledLesson.id, 120);
+  await holdSlot(learner, await addSlot(teacher, getInstantInHours(2)));
+  await addSlot(teacher, getInstantInHours(4));
+}
+
+function createSteps({ page, captureScreen }) {
+  return {
+    openTab: (name) => page.getByRole("tab", { name, exact: true }).click(),
+    async captureAfter(text, name) {
+      await page.getByText(text).first().scrollIntoViewIfNeeded();
+      await captureScreen(name);
+    },
+  };
+}
+
+async function captureLearner(device) {
+  const { page, openApp } = device;
+  const { openTab, captureAfter } = createSteps(device);
+  await openApp("/my-lessons");
+  await captureAfter("Times in", "my-lessons-upcoming");
+  await findButton(page, "Cancel").first().click();
+  await captureAfter("It’s too late to cancel", "my-lessons-late-cancel");
+  await findButton(page, "OK").click();
+  await findButton(page, "Cancel").last().click();
+  await captureAfter("Cancel this lesson?", "my-lessons-cancel");
+  await findButton(page, "Keep lesson").click();
+  await openTab("Past");
+  await page.getByRole("radio", { name: "4 stars" }).click();
+  await captureAfter("Your rating", "my-lessons-past");
+  await findButton(page, "Report a problem").first().click();
+  await captureAfter("What happened?", "my-lessons-report");
+  await openApp("/teachers");
+  await captureAfter("Not paid yet", "teachers-pending-booking");
+}
+
+async function captureTeacher(device) {
+  const { page } = device;
+  const { openTab, captureAfter } = createSteps(device);
+  await openTab("Teacher");
+  await captureAfter("Times in", "teaching-calendar");
+  await findButton(page, "Add a slot").click();
+  await page.getByLabel("Start time").fill("00:00");
+  await findButton(page, "Add slot").click();
+  await captureAfter("already passed", "teaching-add-slot");
+  await findButton(page, "Close").click();
+  await openTab("Bookings");
+  await captureAfter("New booking", "teaching-bookings");
+  await findButton(page, "Cancel").first().click();
+  await findButton(page, "Cancel and refund").click();
+  await captureAfter("Tell the learner why", "teaching-cancel");
+  await findButton(page, "Close").click();
+  await findButton(page, "Edit teacher profile").click();
+  await captureAfter("Add a photo", "teaching-profile");
+  await page.getByLabel("Price for").fill("5000");
+  await findButton(page, "Save profile").click();
+  await captureAfter("Currency", "teaching-profile-invalid");
+}
+
+export async function captureScreens({ stack, createDevice }) {
+  const learner = await createAccount(stack, { displayName: "Amelia Hart" });
+  const teacher = await createTeacher(stack);
+  const learnerDevice = await createDevice();
+  await signIn(learnerDevice, learner);
+  await findButton(learnerDevice.page, "My lessons").click();
+  await createSteps(learnerDevice).captureAfter("No lessons booked", "my-lessons-empty");
+  await createLessons(stack, learner, teacher);
+  await captureLearner(learnerDevice);
+
+  const teacherDevice = await createDevice();
+  await signIn(teacherDevice, teacher);
+  await captureTeacher(teacherDevice);
+
+  const newTeacherDevice = await createDevice();
+  const { openTab, captureAfter } = createSteps(newTeacherDevice);
+  await signIn(
+    newTeacherDevice,
+    await createAccount(stack, { role: "teacher", displayName: "Zhou Min" }),
+  );
+  await openTab("Teacher");
+  await captureAfter("Approval is pending", "teaching-pending");
+}
