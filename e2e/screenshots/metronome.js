@@ -5,7 +5,7 @@ async function savePreset(page, name) {
   await page.getByRole("radio", { name }).waitFor();
 }
 
-export async function captureScreens({ createDevice }) {
+export async function captureScreens({ createDevice, viewport }) {
   const { page, openApp, captureScreen } = await createDevice();
   const clickButton = (name, options) =>
     page.getByRole("button", { name, exact: true }).click(options);
@@ -16,6 +16,9 @@ export async function captureScreens({ createDevice }) {
   await clickButton("Open the metronome");
   await page.getByRole("slider", { name: "Tempo" }).waitFor();
   await captureScreen("metronome-stopped");
+  await page.setViewportSize({ width: viewport.height, height: viewport.width });
+  await captureScreen("metronome-landscape");
+  await page.setViewportSize(viewport);
 
   await clickButton("Save preset");
   await page.getByRole("textbox", { name: "Name" }).fill("A name that is far too long");

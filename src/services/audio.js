@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import { AudioContext, AudioManager, PlaybackNotificationManager } from "react-native-audio-api";
 
 import { createAudioSession } from "../audio/audioSession.js";
@@ -22,6 +23,7 @@ const STOP_EVENTS = [
 ];
 
 const OUTPUT_CHECK_INTERVAL_MS = 1000;
+const FADE_OUT_MS = 100;
 
 /** Calls `onFailure` when the output has stopped with no event. Returns the interval's id. */
 function watchOutput(audioContext, onFailure) {
@@ -74,6 +76,10 @@ export function createAudioService() {
   async function deactivateSession() {
     appliedMode = null;
     AudioManager.observeAudioInterruptions(false);
+    // A fade that is suspended would sound at the next start. Android's background has no timers.
+    if (AppState.currentState === "active") {
+      await new Promise((resolve) => setTimeout(resolve, FADE_OUT_MS));
+    }
     await audioContext?.suspend();
     await AudioManager.setAudioSessionActivity(false);
   }

@@ -56,7 +56,7 @@ test("gives up the session and the notification with the last claim", async () =
   const claim = await claimSession(audio, { notificationTitle: "Metronome" });
 
   claim.release();
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(100);
 
   expect(audio.getAudioContext().state).toBe("suspended");
   expect(PlaybackNotificationManager.hide).toHaveBeenCalled();

@@ -16,9 +16,11 @@ import { TempoStepButton } from "./TempoStepButton";
 const MIN_DIAL_SIZE = 190;
 const MAX_DIAL_SIZE = 400;
 
+/** On a phone in landscape, Start moves beside the dial. */
+const MIN_STACKED_HEIGHT = 500;
+
 /** Leaves room for Start above the tab bar on a short screen. */
-function useDialSize() {
-  const { width, height } = useWindowDimensions();
+function getDialSize({ width, height }) {
   return Math.round(Math.max(MIN_DIAL_SIZE, Math.min(MAX_DIAL_SIZE, width - 110, height * 0.31)));
 }
 
@@ -57,7 +59,10 @@ function TapTempoButton({ onChange }) {
 export function MetronomePanel({ metronome }) {
   const { settings, updateSettings, previewBpm, transport, isPlaying, togglePlayback } = metronome;
   const contentPadding = useContentPadding();
-  const dialSize = useDialSize();
+  const windowSize = useWindowDimensions();
+  const dialSize = getDialSize(windowSize);
+  const isSideBySide =
+    windowSize.height < MIN_STACKED_HEIGHT && windowSize.width > windowSize.height;
   const isScreenVisible = useIsScreenVisible();
   const position = useBeatPosition(transport, {
     isEnabled: isPlaying && isScreenVisible,
@@ -67,26 +72,38 @@ export function MetronomePanel({ metronome }) {
 
   return (
     <ScrollView contentContainerStyle={[styles.content, contentPadding]}>
-      <BannerCard style={styles.banner}>
-        {settings.isMuted && <BeatOutline position={position} style={styles.outline} />}
-        <BeatIndicator
-          position={position}
-          beatCount={settings.beatsPerBar}
-          accentFirst={settings.accentFirst}
-          size={22}
-        />
-        <TempoDial bpm={settings.bpm} size={dialSize} onPreview={previewBpm} onChange={changeBpm} />
-        <TempoStepButton bpm={settings.bpm} step={-1} onChange={changeBpm} style={styles.slower} />
-        <TempoStepButton bpm={settings.bpm} step={1} onChange={changeBpm} style={styles.faster} />
-      </BannerCard>
-      <View style={styles.actions}>
-        <TapTempoButton onChange={changeBpm} />
-        <Button
-          label={isPlaying ? "Stop" : "Start"}
-          icon={isPlaying ? "stop" : "play"}
-          onPress={togglePlayback}
-          style={styles.startButton}
-        />
+      <View style={[styles.content, isSideBySide && styles.sideBySide]}>
+        <BannerCard style={styles.banner}>
+          {settings.isMuted && <BeatOutline position={position} style={styles.outline} />}
+          <BeatIndicator
+            position={position}
+            beatCount={settings.beatsPerBar}
+            accentFirst={settings.accentFirst}
+            size={22}
+          />
+          <TempoDial
+            bpm={settings.bpm}
+            size={dialSize}
+            onPreview={previewBpm}
+            onChange={changeBpm}
+          />
+          <TempoStepButton
+            bpm={settings.bpm}
+            step={-1}
+            onChange={changeBpm}
+            style={styles.slower}
+          />
+          <TempoStepButton bpm={settings.bpm} step={1} onChange={changeBpm} style={styles.faster} />
+        </BannerCard>
+        <View style={[styles.actions, isSideBySide && styles.sideActions]}>
+          <TapTempoButton onChange={changeBpm} />
+          <Button
+            label={isPlaying ? "Stop" : "Start"}
+            icon={isPlaying ? "stop" : "play"}
+            onPress={togglePlayback}
+            style={styles.startButton}
+          />
+        </View>
       </View>
       <MetreCard settings={settings} onChange={updateSettings} />
       <PresetChips settings={settings} onApply={updateSettings} />
@@ -98,7 +115,9 @@ export function MetronomePanel({ metronome }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  banner: { alignItems: "center", gap: spacing.md, paddingBottom: spacing.xs },
+  sideBySide: { flexDirection: "row" },
+  sideActions: { width: 200, flexDirection: "column-reverse", alignSelf: "flex-start" },
+  banner: { flexGrow: 1, alignItems: "center", gap: spacing.md, paddingBottom: spacing.xs },
   outline: { borderRadius: radii.banner },
   slower: { position: "absolute", left: spacing.md, bottom: spacing.md },
   faster: { position: "absolute", right: spacing.md, bottom: spacing.md },

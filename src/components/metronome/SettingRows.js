@@ -7,7 +7,7 @@ import { StepButton } from "./StepButton";
 function SettingRow({ label, description, children }) {
   return (
     <View style={styles.row}>
-      <View style={[styles.text, description && styles.describedText]}>
+      <View style={styles.text}>
         <Text variant="bodyBold">{label}</Text>
         {description && (
           <Text variant="caption" color={colors.textSecondary}>
@@ -60,7 +60,6 @@ export function StepperRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
   text: { flexGrow: 1, flexShrink: 1 },
-  describedText: { flexBasis: 140 },
   stepper: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   value: { minWidth: 70 },
 });

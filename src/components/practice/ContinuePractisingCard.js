@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Button } from "@/components/Button";
 import { BannerCard } from "@/components/Card";
 import { StringsIllustration } from "@/components/illustrations/StringsIllustration";
@@ -7,21 +7,31 @@ import { Text } from "@/components/Text";
 import { colors, spacing } from "@/theme";
 import { useLastPractice } from "./usePracticeSettings";
 
+const MIN_ILLUSTRATED_WIDTH = 360;
+
 /** Reopens the score that was last practised. Practice restores its tempo and loop. */
 export function ContinuePractisingCard() {
   const [lastPractice] = useLastPractice();
+  const { width, fontScale } = useWindowDimensions();
   if (!lastPractice) return null;
   const { scoreId, title, bpm, loopLabel } = lastPractice;
+  const isIllustrated = width / fontScale >= MIN_ILLUSTRATED_WIDTH;
+  const textStyle = isIllustrated && styles.besideIllustration;
 
   return (
     <BannerCard>
-      <StringsIllustration />
-      <Text variant="captionBold" color={colors.bannerTextSecondary} style={styles.text}>
-        {loopLabel ? `Continue practising · ${loopLabel}` : "Continue practising"}
+      {isIllustrated && <StringsIllustration />}
+      <Text variant="captionBold" color={colors.bannerTextSecondary} style={textStyle}>
+        Continue practising
       </Text>
-      <Text variant="heading" color={colors.bannerText} numberOfLines={2} style={styles.text}>
+      <Text variant="heading" color={colors.bannerText} numberOfLines={2} style={textStyle}>
         {title}
       </Text>
+      {loopLabel && (
+        <Text variant="caption" color={colors.bannerTextSecondary} style={textStyle}>
+          {loopLabel}
+        </Text>
+      )}
       <Button
         isCompact
         variant="accent"
@@ -36,6 +46,6 @@ export function ContinuePractisingCard() {
 }
 
 const styles = StyleSheet.create({
-  text: { marginRight: 88 },
+  besideIllustration: { marginRight: 104 },
   button: { alignSelf: "flex-start", maxWidth: "100%", marginTop: spacing.sm },
 });
