@@ -33,6 +33,13 @@ const stepArbitrary = fc.record({
   event: fc.constantFrom("none", "restart", "tokenExpiry", "lateDelivery"),
 });
 
+// Rare among random steps: a write is applied unacknowledged and overwritten, and its retry fails.
+const OVERWRITTEN_UNACKNOWLEDGED_WRITE = [
+  { deviceIndex: 0, edits: [{ key: RECORD_KEYS[0] }], requests: [{ fault: "lostResponse" }] },
+  { deviceIndex: 1, edits: [{ key: RECORD_KEYS[0] }], requests: [] },
+  { deviceIndex: 0, edits: [], requests: [{ fault: "offline" }] },
+];
+
 /** Returns data that no other edit of the run has. */
 function createData(type, year, editNumber) {
   const timestamp = new Date(Date.UTC(year, 0, 1, 0, 0, editNumber)).toISOString();
@@ -141,5 +148,5 @@ async function checkConvergence(steps) {
 test("two devices converge and lose no write, despite network faults and restarts", () =>
   fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { minLength: 4, maxLength: 12 }), checkConvergence),
-    { seed: 20270110, numRuns: 30 },
+    { seed: 20270110, numRuns: 60, examples: [[OVERWRITTEN_UNACKNOWLEDGED_WRITE]] },
   ));
