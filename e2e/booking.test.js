@@ -100,7 +100,7 @@ test("acceptance check 11: a slot at 10:30 is refused beside one at 10:00", asyn
   assert.deepEqual(await findAccessibilityViolations(page), []);
 
   await findButton(page, "Add a slot").click();
-  await page.getByLabel("Date").fill(day);
+  await page.getByLabel("Date", { exact: true }).fill(day);
   await page.getByLabel("Start time").fill("10:30");
   await findButton(page, "Add slot").click();
 

@@ -16,6 +16,11 @@ async function captureTeachers(stack, { page, context, openApp, captureScreen, s
   await page.getByLabel("Loading teachers").waitFor();
   await captureScreen("teachers-loading");
   await context.unroute(isTeacherRequest);
+  await context.route(isTeacherRequest, (route) => route.fulfill({ status: 500, json: {} }));
+  await openApp("/teachers");
+  await page.getByText("That didn’t load").waitFor();
+  await captureScreen("teachers-error");
+  await context.unroute(isTeacherRequest);
 
   await openApp("/teachers");
   await page.getByText("Chen Jing").waitFor();
@@ -29,6 +34,9 @@ async function captureTeachers(stack, { page, context, openApp, captureScreen, s
   await openApp(`/teachers/${teacherId}`);
   await page.getByText("No open times", { exact: true }).waitFor();
   await captureScreen("teacher-no-times");
+  await openApp("/teachers/unknown");
+  await page.getByText("This teacher isn’t available").waitFor();
+  await captureScreen("teacher-unavailable");
 }
 
 async function openTeacher(page) {

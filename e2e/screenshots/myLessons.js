@@ -1,3 +1,5 @@
+import path from "node:path";
+import { ROOT_DIRECTORY } from "../../scripts/environment.js";
 import {
   addSlot,
   backdateBooking,
@@ -42,6 +44,9 @@ async function captureLearner(device) {
   const { openTab, captureAfter } = createSteps(device);
   await openApp("/my-lessons");
   await captureAfter("Times in", "my-lessons-upcoming");
+  await device.setAirplaneMode(true);
+  await captureAfter("may be out of date", "my-lessons-offline");
+  await device.setAirplaneMode(false);
   await findButton(page, "Cancel").first().click();
   await captureAfter("It’s too late to cancel", "my-lessons-late-cancel");
   await findButton(page, "OK").click();
@@ -63,7 +68,10 @@ async function captureTeacher(device) {
   await openTab("Teacher");
   await captureAfter("Times in", "teaching-calendar");
   await findButton(page, "Add a slot").click();
-  await page.getByLabel("Start time").fill("00:00");
+  await page
+    .getByLabel("Date", { exact: true })
+    .fill(getInstantInHours(-24).toISOString().slice(0, 10));
+  await page.getByLabel("Start time").fill("10:00");
   await findButton(page, "Add slot").click();
   await captureAfter("already passed", "teaching-add-slot");
   await findButton(page, "Close").click();
@@ -75,6 +83,12 @@ async function captureTeacher(device) {
   await findButton(page, "Close").click();
   await findButton(page, "Edit teacher profile").click();
   await captureAfter("Add a photo", "teaching-profile");
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    findButton(page, "Add a photo").click(),
+  ]);
+  await fileChooser.setFiles(path.join(ROOT_DIRECTORY, "assets/images/icon.png"));
+  await captureAfter("Change photo", "teaching-profile-photo");
   await page.getByLabel("Price for").fill("5000");
   await findButton(page, "Save profile").click();
   await captureAfter("Currency", "teaching-profile-invalid");

@@ -4,7 +4,7 @@ const MESSAGES_BY_CODE = {
   payment_starting: "The payment page is still opening. Tap Pay again.",
   booking_not_confirmed: "This lesson has already been cancelled or completed.",
   lesson_not_started: "A lesson can be marked completed once it has started.",
-  too_many_reports: "We have your reports about this lesson, and will reply by e-mail.",
+  too_many_reports: "You’ve sent a lot of reports today. Please try again tomorrow.",
   slot_overlaps: "This time overlaps another of your slots. Each lasts 45 minutes.",
   slot_in_past: "This time has already passed. Choose a later one.",
   slot_too_far_ahead: "Slots can be added up to 180 days ahead.",

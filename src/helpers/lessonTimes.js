@@ -68,8 +68,7 @@ export function formatLessonTime(startAt) {
 }
 
 /** Formats "today, 09:00", "tomorrow, 09:00" or "Wed 13 Jan, 09:00". */
-export function formatUpcomingTime(instant, now) {
-  const today = getDay(now);
+export function formatUpcomingTime(instant, today) {
   const dayNames = { [today]: "today", [addDays(today, 1)]: "tomorrow" };
   const dayName = dayNames[getDay(instant)] ?? moment(instant).format("ddd D MMM");
   return `${dayName}, ${formatTime(instant)}`;

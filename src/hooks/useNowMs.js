@@ -2,10 +2,10 @@ import { useEffect, useState } from "react";
 import { useIsScreenVisible } from "./useIsScreenVisible";
 import { useServices } from "./useServices";
 
-const TICK_INTERVAL_MS = 1000;
+const DEFAULT_INTERVAL_MS = 1000;
 
-/** Returns the device's time plus `clockOffsetMs`, updated each second while the screen is visible. */
-export function useNowMs(clockOffsetMs = 0) {
+/** Returns the device's time plus `clockOffsetMs`, updated every `intervalMs` while visible. */
+export function useNowMs(clockOffsetMs = 0, intervalMs = DEFAULT_INTERVAL_MS) {
   const { clock } = useServices();
   const isVisible = useIsScreenVisible();
   const [deviceNowMs, setDeviceNowMs] = useState(() => clock.getNow().getTime());
@@ -13,10 +13,10 @@ export function useNowMs(clockOffsetMs = 0) {
   useEffect(() => {
     if (!isVisible) return undefined;
     const updateNow = () => setDeviceNowMs(clock.getNow().getTime());
-    const intervalId = setInterval(updateNow, TICK_INTERVAL_MS);
+    const intervalId = setInterval(updateNow, intervalMs);
     updateNow();
     return () => clearInterval(intervalId);
-  }, [clock, isVisible]);
+  }, [clock, intervalMs, isVisible]);
 
   return deviceNowMs + clockOffsetMs;
 }

@@ -61,6 +61,7 @@ function LessonList({ user }) {
   return (
     <Screen header={header} isScrollable={false}>
       <PagedCardList
+        key={period}
         query={query}
         loadingLabel="Loading lessons"
         header={listHeader || null}

@@ -11,6 +11,7 @@ import { OfflineTeachersState } from "@/components/teachers/OfflineTeachersState
 import { PagedCardList } from "@/components/teachers/PagedCardList";
 import { SpecialityFilter } from "@/components/teachers/SpecialityFilter";
 import { TeacherRow } from "@/components/teachers/TeacherRow";
+import { useToday } from "@/components/teachers/useToday";
 import { useRefetchWhileVisible } from "@/hooks/useRefetchWhileVisible";
 import { selectIsOnline } from "@/store/connectivitySlice";
 import { selectUserId } from "@/store/sessionSlice";
@@ -21,6 +22,7 @@ const REFETCH_INTERVAL_MS = 5 * 60_000;
 export function TeachersScreen() {
   const userId = useSelector(selectUserId);
   const isOnline = useSelector(selectIsOnline);
+  const today = useToday();
   const [speciality, setSpeciality] = useState(undefined);
   const query = useGetTeachersInfiniteQuery({ speciality });
   useRefetchWhileVisible(query.refetch, REFETCH_INTERVAL_MS);
@@ -75,7 +77,7 @@ export function TeachersScreen() {
           </>
         }
         emptyState={emptyState}
-        renderCard={(teacher) => <TeacherRow teacher={teacher} />}
+        renderCard={(teacher) => <TeacherRow teacher={teacher} today={today} />}
       />
     </Screen>
   );

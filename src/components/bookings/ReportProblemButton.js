@@ -26,7 +26,7 @@ export function ReportProblemButton({ bookingId }) {
         icon="flag"
         tone="accent"
         title="Report a problem"
-        description="This goes to the Yanzhu team only, and they will write back to you."
+        description="This goes to the Yanzhu team, and to nobody else."
         field={MESSAGE_FIELD}
         sendAction={{ label: "Send report" }}
         successMessage="Thank you. We have your report."

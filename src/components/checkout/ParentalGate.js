@@ -3,8 +3,9 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { spellThreeDigitNumber } from "@/helpers/numberWords";
 import { spacing } from "@/theme";
+import { BottomSheet } from "../BottomSheet";
+import { Button } from "../Button";
 import { Card } from "../Card";
-import { Dialog } from "../Dialog";
 import { FormField } from "../FormField";
 import { IconLine } from "../teachers/IconLine";
 import { Text } from "../Text";
@@ -37,14 +38,13 @@ export function ParentalGate({ onPass, onClose }) {
   });
 
   return (
-    <Dialog
+    <BottomSheet
       isVisible
       onClose={onClose}
       icon="people"
       tone="info"
       title="Ask a parent or guardian"
-      primaryAction={{ label: "Continue", onPress: form.submitForm }}
-      secondaryAction={{ label: "Not now", onPress: onClose }}
+      footer={<Button label="Continue" onPress={form.submitForm} />}
     >
       <Card style={styles.challenge}>
         <Text aria-live="polite" variant="section" align="center">
@@ -64,7 +64,7 @@ export function ParentalGate({ onPass, onClose }) {
         Stay safe online: keep an adult nearby during video lessons, and never share your address,
         school or phone number.
       </IconLine>
-    </Dialog>
+    </BottomSheet>
   );
 }
 

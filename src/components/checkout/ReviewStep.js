@@ -15,22 +15,26 @@ import { LessonBanner } from "./LessonBanner";
 
 export const MAX_NOTE_LENGTH = 300;
 
-function CancellationTerms({ lesson }) {
-  const nowMs = useNowMs(lesson.clockOffsetMs);
-  if (!isCancellable(lesson, nowMs)) {
-    return (
-      <Notice
-        icon="alert-circle"
-        message="This lesson starts within 24 hours, so you can’t cancel it or get a refund once you pay."
-      />
-    );
-  }
+/** The warning comes first, so that it is in view beside Pay on the smallest screen. */
+function LessonWithTerms({ lesson }) {
+  const isRefundable = isCancellable(lesson, useNowMs(lesson.clockOffsetMs));
   return (
-    <Notice
-      icon="shield-checkmark"
-      tone="primary"
-      message={`Cancel by ${formatDayAndTime(lesson.cancellationDeadlineAt)} for a full refund.`}
-    />
+    <>
+      {!isRefundable && (
+        <Notice
+          icon="alert-circle"
+          message="This lesson starts within 24 hours, so you can’t cancel it or get a refund once you pay."
+        />
+      )}
+      <LessonBanner lesson={lesson} />
+      {isRefundable && (
+        <Notice
+          icon="shield-checkmark"
+          tone="primary"
+          message={`Cancel by ${formatDayAndTime(lesson.cancellationDeadlineAt)} for a full refund.`}
+        />
+      )}
+    </>
   );
 }
 
@@ -57,8 +61,7 @@ export function ReviewStep({ lesson, checkout, isUnder16 }) {
 
   return (
     <Screen header={header} footer={footer}>
-      <LessonBanner lesson={lesson} />
-      <CancellationTerms lesson={lesson} />
+      <LessonWithTerms lesson={lesson} />
       <FormField
         name="note"
         label="Note for your teacher (optional)"

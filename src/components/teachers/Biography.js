@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { colors, MIN_TOUCH_SIZE, PRESSED_OPACITY, spacing } from "@/theme";
+import { colors, MIN_TOUCH_SIZE, PRESSED_OPACITY } from "@/theme";
 import { Text } from "../Text";
 
 const COLLAPSED_LINE_COUNT = 3;
+const TOGGLE_OVERLAP = MIN_TOUCH_SIZE / 2;
 
 /** Shows three lines until it is opened. A hidden, unclipped copy tells whether there are more. */
 export function Biography({ text }) {
@@ -44,11 +45,7 @@ export function Biography({ text }) {
 const styles = StyleSheet.create({
   biography: { marginHorizontal: 2, overflow: "hidden" },
   hiddenCopy: { position: "absolute", left: 0, right: 0, opacity: 0, pointerEvents: "none" },
-  toggle: {
-    minHeight: MIN_TOUCH_SIZE,
-    alignSelf: "flex-start",
-    justifyContent: "flex-end",
-    marginTop: -spacing.lg - spacing.xs,
-  },
+  // The target extends over the last line of text, to be 44 points high without adding a gap.
+  toggle: { alignSelf: "flex-start", marginTop: -TOGGLE_OVERLAP, paddingTop: TOGGLE_OVERLAP },
   pressed: { opacity: PRESSED_OPACITY },
 });

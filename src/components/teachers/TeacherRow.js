@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { formatUpcomingTime } from "@/helpers/lessonTimes";
-import { useServices } from "@/hooks/useServices";
 import { colors, spacing } from "@/theme";
 import { PressableCard } from "../Card";
 import { Icon } from "../Icon";
@@ -9,11 +8,10 @@ import { Text } from "../Text";
 import { describeRatingAndPrice, RatingAndPrice, SpecialityTags } from "./TeacherFacts";
 import { TeacherPhoto } from "./TeacherPhoto";
 
-export function TeacherRow({ teacher }) {
-  const { clock } = useServices();
+export function TeacherRow({ teacher, today }) {
   const { id, displayName, school, specialities, photoUrl, nextSlotAt } = teacher;
   const availability = nextSlotAt
-    ? `Next free ${formatUpcomingTime(nextSlotAt, clock.getNow())}`
+    ? `Next free ${formatUpcomingTime(nextSlotAt, today)}`
     : "No open times yet";
   const availabilityColor = nextSlotAt ? colors.primary.onTint : colors.textSecondary;
   const labelParts = [displayName, school, describeRatingAndPrice(teacher), ...specialities];
