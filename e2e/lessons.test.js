@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { after, suite, test } from "node:test";
 import { findAccessibilityViolations } from "./support/accessibility.js";
 import { openTestDevice } from "./support/device.js";
+import { createAccount, signIn, signInFromScreen } from "./support/signIn.js";
 import { startStack } from "./support/stack.js";
 
 const stack = await startStack();
@@ -19,52 +20,76 @@ function getPictureWidth(page) {
     .evaluate((image) => image.decode().then(() => image.naturalWidth));
 }
 
-test("a lesson learned from a score keeps its tick and pictures after a restart offline", async (t) => {
-  const { page, openApp, setAirplaneMode } = await openTestDevice(t, stack, { path: "/" });
-  await getButton(page, /^Jasmine Flower/)
-    .first()
-    .click();
-  await getButton(page, /^Thumb out/).click();
-  await getButton(page, "Mark as learned").click();
-  await getButton(page, /^Learned/).waitFor();
-  assert.deepEqual(await findAccessibilityViolations(page), []);
-  await getButton(page, "Back").click();
-  await getButton(page, "Thumb out, 托 Tuō, learned").waitFor();
-  await getButton(page, "Back").click();
-  await page.getByRole("tab", { name: "Learn" }).click();
-  await page.getByText("All lessons are saved for offline").waitFor();
+// Playback runs in real time, so it overlaps the other tests. Each has its own devices.
+suite("lessons", { concurrency: 2 }, () => {
+  test("Hear it plays the example to its end", async (t) => {
+    const { page } = await openTestDevice(t, stack, { path: "/lessons/shang-hua-yin" });
 
-  await setAirplaneMode(true);
-  await openApp("/learn");
+    await getButton(page, "Hear it").click();
 
-  await getButton(page, "Thumb out, 托 Tuō, learned").waitFor();
-  assert.deepEqual(await findAccessibilityViolations(page), []);
-  await getButton(page, /^A tremolo that sings/).click();
-  assert.equal(await getPictureWidth(page), 1080);
-});
+    await getButton(page, "Stop").waitFor();
+    await getButton(page, "Hear it").waitFor();
+    assert.equal(await getButton(page, "Stop").count(), 0);
+  });
 
-test("the steps follow the buttons and a swipe", async (t) => {
-  const { page } = await openTestDevice(t, stack, { path: "/lessons/tuo" });
-  const pager = page.getByTestId("step-pager");
-  await getButton(page, "Next step").click();
-  await page.waitForFunction(
-    (element) => Math.abs(element.scrollLeft - element.clientWidth) < 1,
-    await pager.elementHandle(),
-  );
+  test("a lesson learned from a score keeps its tick and pictures after a restart offline", async (t) => {
+    const { page, openApp, setAirplaneMode } = await openTestDevice(t, stack, { path: "/" });
+    await getButton(page, /^Jasmine Flower/)
+      .first()
+      .click();
+    await getButton(page, /^Thumb out/).click();
+    await getButton(page, "Mark as learned").click();
+    await getButton(page, /^Learned/).waitFor();
+    assert.deepEqual(await findAccessibilityViolations(page), []);
+    await getButton(page, "Back").click();
+    await getButton(page, "Thumb out, 托 Tuō, learned").waitFor();
+    await getButton(page, "Back").click();
+    await page.getByRole("tab", { name: "Learn" }).click();
+    await page.getByText("All lessons are saved for offline").waitFor();
 
-  await pager.hover();
-  await page.mouse.wheel(350, 0);
+    await setAirplaneMode(true);
+    await openApp("/learn");
 
-  await page.getByText("Step 3 of 5").waitFor();
-  assert.equal(await pager.getByRole("heading").textContent(), "Land on the next string");
-});
+    await getButton(page, "Thumb out, 托 Tuō, learned").waitFor();
+    assert.deepEqual(await findAccessibilityViolations(page), []);
+    await getButton(page, /^A tremolo that sings/).click();
+    assert.equal(await getPictureWidth(page), 1080);
+  });
 
-test("Hear it plays the example to its end", async (t) => {
-  const { page } = await openTestDevice(t, stack, { path: "/lessons/shang-hua-yin" });
+  test("a guest's learned lesson reaches a second device, and so does its removal", async (t) => {
+    const account = await createAccount(stack);
+    const first = await openTestDevice(t, stack, { path: "/lessons/tuo" });
+    await getButton(first.page, "Mark as learned").click();
+    await getButton(first.page, /^Learned/).waitFor();
+    await signIn(first, account);
 
-  await getButton(page, "Hear it").click();
+    const second = await openTestDevice(t, stack, { path: "/me" });
+    await signInFromScreen(second.page, account);
+    await second.page.getByRole("tab", { name: "Learn" }).click();
+    await getButton(second.page, "Thumb out, 托 Tuō, learned").click();
+    const upload = second.page.waitForResponse(
+      (response) => response.request().method() === "PUT" && response.url().includes("/me/records"),
+    );
+    await getButton(second.page, /^Learned/).click();
+    assert.equal((await upload).ok(), true);
 
-  await getButton(page, "Stop").waitFor();
-  await getButton(page, "Hear it").waitFor();
-  assert.equal(await getButton(page, "Stop").count(), 0);
+    await first.openApp("/learn");
+    await first.page.getByText(/^0 of \d+ lessons learned/).waitFor();
+  });
+
+  test("the steps follow the buttons and a swipe", async (t) => {
+    const { page } = await openTestDevice(t, stack, { path: "/lessons/tuo" });
+    const pager = page.getByTestId("step-pager");
+    await getButton(page, "Next step").click();
+    await page.waitForFunction(
+      (element) => Math.abs(element.scrollLeft - element.clientWidth) < 1,
+      await pager.elementHandle(),
+    );
+
+    await pager.hover();
+    await page.mouse.wheel(350, 0);
+
+    await page.getByText("Step 3 of 5").waitFor();
+    assert.equal(await pager.getByRole("heading").textContent(), "Land on the next string");
+  });
 });

@@ -51,16 +51,19 @@ const lessonsApi = api.enhanceEndpoints({ addTagTypes: ["LessonImages"] }).injec
 
     // A query rather than a mutation, so that screens share one run and a reconnection resumes it.
     cacheLessons: build.query({
-      async queryFn(lessons, { extra, dispatch }) {
+      async queryFn({ lessons, includeImages }, { extra, dispatch }) {
         const result = await runStorageQuery(async () => {
           await replaceCachedLessons(extra.database, lessons);
-          await downloadLessonImages(extra, lessons);
+          if (includeImages) await downloadLessonImages(extra, lessons);
           return true;
         });
         dispatch(api.util.invalidateTags(["LessonImages"]));
         return result;
       },
-      serializeQueryArgs: ({ queryArgs }) => queryArgs.map(({ id, updatedAt }) => [id, updatedAt]),
+      serializeQueryArgs: ({ queryArgs: { lessons, includeImages } }) => ({
+        includeImages,
+        versions: lessons.map(({ id, updatedAt }) => [id, updatedAt]),
+      }),
       keepUnusedDataFor: Infinity,
     }),
   }),

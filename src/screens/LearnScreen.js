@@ -16,7 +16,7 @@ import { selectIsOnline } from "@/store/connectivitySlice";
 const SKELETON_HEIGHTS = [160, 32, 70, 70, 70, 70];
 
 export function LearnScreen() {
-  const query = useLessons();
+  const query = useLessons({ shouldDownloadImages: true });
   const { isLearned } = useLessonProgress();
   const isOnline = useSelector(selectIsOnline);
   const { lessons } = query;

@@ -15,7 +15,7 @@ const SKELETON_HEIGHTS = [64, 440, 47];
 
 export function LessonScreen() {
   const { id } = useLocalSearchParams();
-  const query = useLessons();
+  const query = useLessons({ shouldDownloadImages: true });
   const lessonIndex = query.lessons?.findIndex((lesson) => lesson.id === id) ?? -1;
 
   if (lessonIndex >= 0) {
@@ -27,7 +27,7 @@ export function LessonScreen() {
       {query.lessons ? (
         <EmptyState
           title="We can’t find that lesson"
-          message="It may have been renamed. The others are in the Learn tab."
+          message="It may have been removed. The others are in the Learn tab."
           action={{ label: "See all lessons", onPress: () => router.dismissTo("/learn") }}
         />
       ) : (

@@ -1,11 +1,16 @@
 import { fireEvent, screen } from "expo-router/testing-library";
-import { createLessonServices } from "@test/fixtures/lessons";
-import { renderScreen } from "@test/renderScreen";
+import { downloadLessonImages } from "@/helpers/lessonImages";
+import { createLessonServices, LESSONS } from "@test/fixtures/lessons";
+import { advanceTime, renderScreen } from "@test/renderScreen";
 import { TechniqueLinks } from "./TechniqueLinks";
 
-async function renderLinks(techniqueIds) {
-  const services = await createLessonServices();
-  await renderScreen(() => <TechniqueLinks techniqueIds={techniqueIds} />, { services });
+let services;
+beforeEach(async () => {
+  services = await createLessonServices();
+});
+
+function renderLinks(techniqueIds) {
+  return renderScreen(() => <TechniqueLinks techniqueIds={techniqueIds} />, { services });
 }
 
 test("lists the techniques that have a lesson, in teaching order", async () => {
@@ -28,4 +33,28 @@ test("renders nothing for a score without techniques", async () => {
   await renderLinks([]);
 
   expect(screen.queryByText("Techniques in this piece")).toBeNull();
+});
+
+test("downloads no image before a lesson screen has been opened", async () => {
+  await renderLinks(["tuo"]);
+
+  expect(await services.files.listDirectory("lessons")).toEqual([]);
+});
+
+test("downloads the images of new lessons when earlier ones are stored", async () => {
+  await downloadLessonImages(services, LESSONS.slice(0, 1));
+
+  await renderLinks(["tuo"]);
+
+  expect(await services.files.listDirectory("lessons")).toContain("pi-1.webp");
+});
+
+test("lists the stored lessons after a restart without a connection", async () => {
+  (await renderLinks(["tuo"])).unmount();
+  services.server.isReachable = false;
+
+  await renderLinks(["tuo"]);
+  await advanceTime(2000);
+
+  expect(screen.getByRole("button", { name: /Thumb out/ })).toBeOnTheScreen();
 });
