@@ -73,6 +73,28 @@ test("replaces a lesson whose file has changed", async (t) => {
   );
 });
 
+test("omits a withdrawn lesson from the list", async (t) => {
+  const app = await createTestApp(t);
+  await importLesson(t, app, "tuo");
+  await importLesson(t, app, "gou");
+
+  await importLesson(t, app, "tuo", { isWithdrawn: true });
+
+  assert.deepEqual(
+    (await getLessonPage(app)).items.map(({ id }) => id),
+    ["gou"],
+  );
+});
+
+test("lists a lesson again once its file no longer withdraws it", async (t) => {
+  const app = await createTestApp(t);
+  await importLesson(t, app, "tuo", { isWithdrawn: true });
+
+  await importLesson(t, app, "tuo");
+
+  assert.equal((await getLessonPage(app)).items.length, 1);
+});
+
 test("stores nothing in a dry run", async (t) => {
   const app = await createTestApp(t);
   const filePath = await writeLessonFile(t, "tuo");

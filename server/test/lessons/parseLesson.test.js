@@ -42,7 +42,7 @@ const INVALID_PICTURES = [
   [{ view: "top", mistake: { verdict: "Wrong" } }, "step 1 picture.verdict is required"],
   [
     { view: "top", score: "A4 |]", pitch: { shape: "up", low: "5" } },
-    /^step 1 picture may have only one of/,
+    "step 1 picture cannot have score together with mistake or pitch",
   ],
 ];
 

@@ -13,7 +13,6 @@ import { TECHNIQUE_IDS } from "../../notation/index.js";
 import { LESSON_CATEGORIES, LESSON_ID_SCHEMA, LESSON_ORDER_SCHEMA } from "./schemas.js";
 
 const MAX_EXCERPT_BAR_COUNT = 2;
-const CARD_FIELDS = ["mistake", "score", "pitch"];
 
 function createRequiredTextSchema(maxLength) {
   return createTextSchema({ minLength: 1, maxLength });
@@ -41,11 +40,17 @@ const REQUIRED_PROPERTIES = {
   },
 };
 
+const OPTIONAL_PROPERTIES = {
+  techniqueId: { enum: TECHNIQUE_IDS },
+  example: EXCERPT_SCHEMA,
+  isWithdrawn: { type: "boolean" },
+};
+
 const ajv = new Ajv({ allErrors: true, discriminator: true });
 const validateId = ajv.compile(LESSON_ID_SCHEMA);
 const validateLesson = ajv.compile(
   createClosedSchema(
-    { ...REQUIRED_PROPERTIES, techniqueId: { enum: TECHNIQUE_IDS }, example: EXCERPT_SCHEMA },
+    { ...REQUIRED_PROPERTIES, ...OPTIONAL_PROPERTIES },
     Object.keys(REQUIRED_PROPERTIES),
   ),
 );
@@ -106,8 +111,8 @@ function listPictureProblems({ picture }, stepIndex) {
     ...listLabelProblems(field, picture),
     ...listLabelProblems(`${field}.mistake`, picture.mistake),
   ];
-  if (CARD_FIELDS.filter((name) => picture[name]).length > 1) {
-    problems.push(`${field} may have only one of ${CARD_FIELDS.join(", ")}`);
+  if (picture.score && (picture.mistake || picture.pitch)) {
+    problems.push(`${field} cannot have score together with mistake or pitch`);
   }
   return problems;
 }

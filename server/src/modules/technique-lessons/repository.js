@@ -1,8 +1,9 @@
-/** Returns up to `limit` lessons in teaching order, after the sort key `[order, id]` if given. */
+/** Returns up to `limit` published lessons in teaching order, after the sort key `[order, id]`. */
 export async function listLessons(client, { limit, after }) {
   const { rows } = await client.query(
     `SELECT id, teaching_order, content, updated_at FROM technique_lessons
-     WHERE $1::integer IS NULL OR (teaching_order, id) > ($1, $2)
+     WHERE (content->>'isWithdrawn')::boolean IS NOT TRUE
+       AND ($1::integer IS NULL OR (teaching_order, id) > ($1, $2))
      ORDER BY teaching_order, id LIMIT $3`,
     [after?.[0], after?.[1], limit],
   );
