@@ -37,7 +37,7 @@ steps:
       isSounding: true
       pitch: { shape: pressed, low: "6", high: "7" }
   - title: Not quite high enough
-    caption: When your fingertips cave in, the string doesn’t go down far enough and the note sounds flat. Stand your fingers up and press from your arm. Sing the scale to check.
+    caption: When your fingertips cave in, the string doesn’t go down far enough and the note is too low. Stand your fingers up and press from your arm. Sing the scale to check.
     altText: Wrong, caved-in fingers barely move the string. Right, curved fingers press it fully.
     picture:
       view: front
@@ -45,7 +45,13 @@ steps:
       press: full
       move: down
       verdict: In tune
-      mistake: { string: 7, press: light, pose: collapsed, verdict: Flat }
+      pitch: { shape: pressed, low: "6", high: "7" }
+      mistake:
+        string: 7
+        press: light
+        pose: collapsed
+        verdict: Too low
+        pitch: { shape: flat, low: "6", high: "7" }
   - title: Try it
     caption: A circle round a number means àn yīn, but every 4 and 7 is pressed even without one. Arrive at the full depth before you pluck, so that you hear one clear note and no slide.
     altText: The notes 3, 4, 5, then 6, 7, high 1, above the left hand pressing the 3 string.

@@ -44,7 +44,13 @@ steps:
       press: light
       move: wave
       verdict: Small waves
-      mistake: { string: 7, press: full, pose: collapsed, move: down, verdict: Too deep }
+      pitch: { shape: vibrato, low: "6" }
+      mistake:
+        string: 7
+        press: full
+        move: wave
+        verdict: Too deep
+        pitch: { shape: wobble, low: "6" }
   - title: Try it
     caption: A short wavy line above a number means chàn yīn. Move your left hand to each new string along with your right. Pluck, listen, then ripple.
     altText: The notes 6, 5 and 3 with the vibrato sign, above both hands on one string.

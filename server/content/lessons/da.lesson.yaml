@@ -4,7 +4,7 @@ title: Ring finger in
 titleChinese: 打
 titlePinyin: Dǎ
 techniqueId: da
-summary: The ring finger draws a string toward you. It plays the lowest note of a chord.
+summary: The ring finger draws a string toward you. When several notes sound together, it plays the lowest.
 example: &example '"^da"F, "^da"A, "^da"B, "^da"D | "^da"A,2 "^da"A,2 |]'
 steps:
   - title: Set your ring finger
@@ -12,7 +12,6 @@ steps:
     altText: From above, the ring finger touches the low green string and the thumb rests on a nearer string.
     picture:
       view: top
-      handShift: 1
       fingers: { ring: { string: 13, move: in }, thumb: { string: 8, move: rest } }
       labels: { thumb: Rests here }
   - title: Draw it toward you

@@ -42,7 +42,13 @@ steps:
       press: light
       move: return
       verdict: Bounces back
-      mistake: { string: 8, press: full, move: down, verdict: Stays down }
+      pitch: { shape: dot, low: "5" }
+      mistake:
+        string: 8
+        press: full
+        move: down
+        verdict: Stays down
+        pitch: { shape: up, low: "5" }
   - title: Try it
     caption: The small downward arrow above a number means diǎn yīn. Play each note plain, then with a tap, and listen to the difference.
     altText: The notes 5 and 2, each played plain and then with the diǎn yīn sign, above a dipping left hand.

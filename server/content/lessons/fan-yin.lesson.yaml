@@ -9,16 +9,15 @@ example: &example 'D2 "^fan-yin"D2 | A,2 "^fan-yin"A,2 |]'
 steps:
   - title: Find the middle
     caption: This time your left hand crosses to the right of the bridges. Find the point halfway between the bridge and the right-hand end of the 1 string.
-    altText: A left fingertip hovers over the point halfway between the bridge and the right end of a string.
+    altText: A left fingertip marks the point halfway between the bridge and the right end of a string.
     picture:
       view: front
       string: 11
       isHarmonic: true
-      press: lifted
       hasMeasure: true
       labels: { measure: Halfway }
   - title: Touch and pluck
-    caption: Touch that point with one bare fingertip, so lightly that the string doesn’t bend. Many players use the little finger. Pluck near the right-hand end.
+    caption: Touch that point with your bare index fingertip, so lightly that the string doesn’t bend. Your little finger works just as well. Pluck near the right-hand end.
     altText: A left fingertip touches the middle of the string while the right thumb plucks near its end.
     picture:
       view: front

@@ -13,7 +13,6 @@ steps:
     picture:
       view: top
       fingers: { index: { string: 13 } }
-      handShift: -2
       sweep: [13, 6]
   - title: Fall with your thumb
     caption: Start on a high string and push your thumb away from you across the strings. The notes tumble down.
@@ -21,7 +20,6 @@ steps:
     picture:
       view: top
       fingers: { thumb: { string: 3 } }
-      handShift: 1
       sweep: [3, 10]
   - title: Let your arm lead
     caption: Your arm travels and the finger follows, like a paintbrush. Keep an even speed, so that every string sounds as clearly as the one before.
@@ -38,7 +36,7 @@ steps:
       view: side
       verdict: Glides
       fingers: { index: { string: 12, move: in } }
-      mistake: { pose: collapsed, wrist: low, fingers: { index: { string: 12 } }, verdict: Catches }
+      mistake: { pose: collapsed, fingers: { index: { string: 12 } }, verdict: Catches }
   - title: Try it
     caption: A wavy line between two numbers means guā zòu. Sweep from the first note to the second, playing every string on the way. Go up, and then come back down.
     altText: A rising and a falling wavy line between low and high 5, above an index finger starting the rising sweep.
@@ -46,5 +44,4 @@ steps:
       view: top
       score: *example
       fingers: { index: { string: 13 } }
-      handShift: -2
-      sweep: [13, 7]
+      sweep: [13, 8]

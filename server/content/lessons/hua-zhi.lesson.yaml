@@ -7,7 +7,7 @@ techniqueId: hua-zhi
 summary: The thumb brushes a few high strings on its way to a note, like a splash of water.
 example: &example '"^hua-zhi""^tuo"A2 "^tuo"F "^tuo"E | "^hua-zhi""^tuo"D4 |]'
 steps:
-  - title: Start above your note
+  - title: Start on a higher string
     caption: The note you are heading for is the green 5. Set your thumb four or five strings nearer to you. The exact string doesn’t matter.
     altText: From above, the thumb waits on a high string, four strings nearer than the green 5.
     picture:

@@ -46,7 +46,13 @@ steps:
       press: full
       move: return
       verdict: All the way
-      mistake: { string: 10, press: light, move: up, verdict: Only halfway }
+      pitch: { shape: return, low: "2", high: "3" }
+      mistake:
+        string: 10
+        press: light
+        move: return
+        verdict: Only halfway
+        pitch: { shape: half-return, low: "2", high: "3" }
   - title: Try it
     caption: An arrow that rises and falls means huí huá yīn. Play 2, 3, 2 on separate strings, then copy that tune with a single pluck.
     altText: The notes 2, 3, 2, then a long 2 with the slide-and-return sign, above both hands on the 2 string.

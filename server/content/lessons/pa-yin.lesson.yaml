@@ -4,7 +4,7 @@ title: Rolled chord
 titleChinese: 琶音
 titlePinyin: Pá Yīn
 techniqueId: pa-yin
-summary: Four fingers play one after another, from low to high, so that a chord ripples like a harp.
+summary: A chord is several notes that ring together. Play them one after another, from low to high, and they ripple like a harp.
 example: &example 'F A d f | "^pa-yin"[FAdf]4 |]'
 steps:
   - title: Place all four fingers
@@ -12,25 +12,21 @@ steps:
     altText: From above, four picks rest on the strings 3, 5, high 1 and high 3.
     picture:
       view: top
-      handShift: -1
       fingers:
-        thumb: { string: 4 }
-        index: { string: 6 }
-        middle: { string: 8 }
         ring: { string: 9 }
+        middle: { string: 8 }
+        index: { string: 6 }
+        thumb: { string: 4 }
   - title: Roll from low to high
     caption: Play ring, middle, index, thumb. Each finger waits on its string until its turn. Start slowly, with four even notes.
-    altText: The ring, middle and index fingers and the thumb are numbered first to fourth, beside an arrow from low to high.
+    altText: The ring, middle and index fingers and the thumb are numbered first to fourth. The three fingers move toward the player, and the thumb moves away.
     picture:
       view: top
-      handShift: -1
       fingers:
-        thumb: { string: 4, order: 4 }
-        index: { string: 6, order: 3 }
-        middle: { string: 8, order: 2 }
-        ring: { string: 9, order: 1 }
-      notes: [9, 8, 6, 4]
-      sweep: [9, 4]
+        ring: { string: 9, move: in, order: 1 }
+        middle: { string: 8, move: in, order: 2 }
+        index: { string: 6, move: in, order: 3 }
+        thumb: { string: 4, move: out, order: 4 }
   - title: Finish with the thumb
     caption: The three fingers pluck toward you, and the thumb pushes away. The thumb has the tune, so make it the clearest note. Let all four strings ring.
     altText: From the side, the thumb pushes the top note away from the player to finish the chord.
@@ -60,11 +56,10 @@ steps:
     picture:
       view: top
       score: *example
-      handShift: -1
       fingers:
-        thumb: { string: 4 }
-        index: { string: 6 }
-        middle: { string: 8 }
         ring: { string: 9 }
+        middle: { string: 8 }
+        index: { string: 6 }
+        thumb: { string: 4 }
       notes: [9, 8, 6, 4]
       sweep: [9, 4]

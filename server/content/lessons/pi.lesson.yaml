@@ -37,7 +37,6 @@ steps:
       fingers: { thumb: { string: 8, move: in } }
       mistake:
         pose: collapsed
-        wrist: low
         fingers: { thumb: { string: 8, move: up } }
         verdict: Scoops
   - title: Try it

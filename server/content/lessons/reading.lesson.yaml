@@ -35,7 +35,7 @@ steps:
       view: side
       score: A A A/A/ A | A2 A z |]
       fingers: { thumb: { string: 8 } }
-  - title: Counting in a 4
+  - title: Looking for a 4 string
     caption: The string after 3 is 5, not 4. If you count 1, 2, 3, 4, 5 along the strings, you land one string too high. Use the green string to check where 5 is.
     altText: Wrong, the thumb on the 6 string, one past the green string. Right, the thumb on the green 5 string, next to the 3 string.
     picture:
@@ -51,5 +51,4 @@ steps:
       view: top
       score: *example
       fingers: { index: { string: 11 } }
-      handShift: -2
       sweep: [11, 6]

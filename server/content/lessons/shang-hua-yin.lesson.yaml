@@ -36,14 +36,20 @@ steps:
       pitch: { shape: up, low: "5", high: "6" }
   - title: Pressing too soon
     caption: If both hands move at once, the first note is lost and there is no slide to hear. Say “pluck, press” aloud, and do one thing on each word.
-    altText: Wrong, the left hand is already pressing during the pluck. Right, the string is still straight during the pluck.
+    altText: Wrong, the string is already down at the pluck, and the pitch starts on 6. Right, the hand waits, and the pitch glides from 5 to 6.
     picture:
       view: front
       string: 8
-      isPlucking: true
       isSounding: true
       verdict: Pluck first
-      mistake: { string: 8, press: full, move: down, isPlucking: true, verdict: Both at once }
+      pitch: { shape: up, low: "5", high: "6" }
+      mistake:
+        string: 8
+        press: full
+        move: down
+        isSounding: true
+        verdict: Already down
+        pitch: { shape: pressed, low: "5", high: "6" }
   - title: Try it
     caption: An arrow curving up after a number means shàng huá yīn. In each bar, play the two notes on their own strings first. Then make the same two notes with one slide.
     altText: The notes 5, 6, 5 with an upward slide, then 2, 3, 2 with an upward slide, above a pressing left hand.

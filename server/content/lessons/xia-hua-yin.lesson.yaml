@@ -4,7 +4,7 @@ title: Downward slide
 titleChinese: 下滑音
 titlePinyin: Xià Huá Yīn
 techniqueId: xia-hua-yin
-summary: Press, pluck, then let go, and the note sinks like a sigh.
+summary: Press, pluck, then ease off, and the note sinks like a sigh.
 example: &example 'B A "^xia-hua-yin"A2 | F E "^xia-hua-yin"E2 |]'
 steps:
   - title: Press in silence
@@ -27,8 +27,8 @@ steps:
       isSounding: true
       labels: { contact: Hold, pluck: Pluck }
       pitch: { shape: pressed, low: "5", high: "6" }
-  - title: Let it rise
-    caption: Ease off and let the string lift your fingers. As the string comes up, the note glides down to 5.
+  - title: Ease off slowly
+    caption: Relax and let the string lift your fingers. As the string comes up, the note glides down to 5.
     altText: An arrow shows the left hand rising with the string. A graph shows the pitch gliding from 6 down to 5.
     picture:
       view: front
@@ -45,9 +45,15 @@ steps:
       press: light
       move: up
       verdict: Stays in touch
-      mistake: { string: 8, press: lifted, move: up, verdict: Jumps off }
+      pitch: { shape: down, low: "5", high: "6" }
+      mistake:
+        string: 8
+        press: lifted
+        move: up
+        verdict: Jumps off
+        pitch: { shape: drop, low: "5", high: "6" }
   - title: Try it
-    caption: An arrow curving down into a number means xià huá yīn. The number is the string you play, and the note you end on. Press, pluck, release.
+    caption: In our scores, an arrow curving down into a number means xià huá yīn. The number is the string you play, and the note you end on. Press, pluck, release.
     altText: The notes 6, 5, 5 with a downward slide, then 3, 2, 2 with a downward slide, above a rising left hand.
     picture:
       view: front

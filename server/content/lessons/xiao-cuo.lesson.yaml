@@ -8,7 +8,7 @@ summary: Thumb and index finger pluck two nearby strings together, to make a swe
 example: &example '"^xiao-cuo"[DA]2 "^xiao-cuo"[EB]2 | "^xiao-cuo"[DA]4 |]'
 steps:
   - title: Choose two nearby strings
-    caption: Put your thumb on the green 5 and your index finger on 1. A small pinch has at most two strings between its notes.
+    caption: Put your thumb on the green 5 and your index finger on 1. A small pinch usually has only one or two strings between its notes.
     altText: From above, the thumb touches the 5 string and the index finger touches the 1 string.
     picture:
       view: top

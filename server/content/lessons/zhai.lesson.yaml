@@ -12,7 +12,6 @@ steps:
     altText: From above, the ring finger is at the low green string with an arrow pointing away, and the thumb rests.
     picture:
       view: top
-      handShift: 1
       fingers: { ring: { string: 13, move: out }, thumb: { string: 8, move: rest } }
       labels: { thumb: Rests here }
   - title: Flick away

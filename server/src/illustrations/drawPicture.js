@@ -1,35 +1,41 @@
 import { palette } from "./palette.js";
 import { drawLabel, drawVerdictBadge } from "./parts/annotations.js";
-import { drawPitchGraph } from "./parts/pitchGraph.js";
+import { drawPitchGraph, drawPitchInset } from "./parts/pitchGraph.js";
 import { drawScoreLine } from "./parts/scoreLine.js";
 import { createElement, drawAt, drawRectangle, fillPath, joinElements } from "./svg.js";
 import { drawText, getTextWidth } from "./text.js";
-import { drawFrontView } from "./views/frontView.js";
+import { drawFrontView, formatActiveHands } from "./views/frontView.js";
 import { drawInstrumentView } from "./views/instrumentView.js";
 import { drawPickView } from "./views/pickView.js";
+import { formatActiveFingers } from "./views/pluckPlan.js";
 import { drawPostureView } from "./views/postureView.js";
 import { drawSideView } from "./views/sideView.js";
 import { drawTopView } from "./views/topView.js";
 
-export const PICTURE_WIDTH = 400;
-export const PICTURE_HEIGHT = 360;
+const PICTURE_WIDTH = 400;
+const PICTURE_HEIGHT = 360;
 const FOOTER_HEIGHT = 28;
 const CARD_HEIGHT = 104;
 const PANEL_GAP = 4;
 
-// A footer entry is [text, x of its centre, angle of its pointer].
+// A footer entry is [text, x of its centre, angle of its pointer]. `formatLegend` names what is highlighted.
 const VIEWS = {
   side: {
     drawView: drawSideView,
+    formatLegend: formatActiveFingers,
     footer: [
       ["Away from you", 76, 180],
       ["Toward you", 326, 0],
     ],
   },
-  top: { drawView: drawTopView, footer: [["You sit here", 200, 90]] },
+  top: {
+    drawView: drawTopView,
+    formatLegend: formatActiveFingers,
+    footer: [["You sit here", 326, 90]],
+  },
   front: {
     drawView: drawFrontView,
-    verdictX: 0,
+    formatLegend: formatActiveHands,
     footer: [
       ["Your left", 60, 180],
       ["Your right", 332, 0],
@@ -40,7 +46,16 @@ const VIEWS = {
   posture: { drawView: drawPostureView, isTall: true, verdictX: 99 },
 };
 
-function drawFooter(entries) {
+function drawLegend(text, y) {
+  const width = getTextWidth(text, 14) + 18;
+  const x = PICTURE_WIDTH / 2 + 3;
+  return [
+    drawRectangle([x - width / 2, y - 10.5, width, 21], palette.highlight, { rx: 10.5 }),
+    drawText(text, [x, y], 14, palette.text),
+  ];
+}
+
+function drawFooter(entries, legend) {
   const y = PICTURE_HEIGHT - FOOTER_HEIGHT / 2 - 1;
   return [
     drawRectangle(
@@ -54,6 +69,7 @@ function drawFooter(entries) {
         drawAt([pointerX, y], angle, fillPath("M-4 -5L5 0L-4 5Z", palette.accent)),
       ];
     }),
+    legend && drawLegend(legend, y + 1),
   ];
 }
 
@@ -82,6 +98,7 @@ function drawComparison({ mistake, ...correction }, height) {
         : [0, start, PICTURE_WIDTH, panelLength];
       const drawOverlay = (frame) => [
         drawVerdictBadge([26, 26], picture.isMistake),
+        picture.pitch && drawPitchInset(picture, frame),
         drawLabel(picture.verdict, { center: [verdictX, frame.height], frame }),
       ];
       return drawPanel(picture, bounds, { isCompact: true, drawOverlay });
@@ -103,11 +120,11 @@ function drawBody(picture, height) {
 
 /** Returns SVG text, `pixelWidth` wide, for a picture that satisfies PICTURE_SCHEMA. */
 export function drawPicture(picture, pixelWidth) {
-  const { footer } = VIEWS[picture.view];
+  const { footer, formatLegend } = VIEWS[picture.view];
   const content = joinElements([
     drawRectangle([0, 0, PICTURE_WIDTH, PICTURE_HEIGHT], palette.surface),
     drawBody(picture, PICTURE_HEIGHT - (footer ? FOOTER_HEIGHT : 0)),
-    footer && drawFooter(footer),
+    footer && drawFooter(footer, formatLegend?.(picture)),
   ]);
   const pixelHeight = (pixelWidth * PICTURE_HEIGHT) / PICTURE_WIDTH;
   return (

@@ -43,7 +43,6 @@ const VIEWS = {
     labelNames: ["thumb", "index", "middle", "ring", "little"],
     properties: {
       ...PLUCK_PROPERTIES,
-      handShift: { type: "integer", minimum: -2, maximum: 2 },
       notes: { type: "array", items: STRING_NUMBER, maxItems: 9 },
       sweep: { type: "array", items: STRING_NUMBER, minItems: 2, maxItems: 2, uniqueItems: true },
       isSupported: FLAG,
@@ -97,6 +96,7 @@ function createViewSchema([view, { properties, labelNames, required = [] }]) {
     ...properties,
     labels: createMapSchema(labelNames, LABEL_TEXT),
     verdict: LABEL_TEXT,
+    pitch: PITCH,
   };
   return {
     ...createClosedSchema(
@@ -105,7 +105,6 @@ function createViewSchema([view, { properties, labelNames, required = [] }]) {
         ...panel,
         mistake: createClosedSchema(panel, [...required, "verdict"]),
         score: EXCERPT_SCHEMA,
-        pitch: PITCH,
       },
       required,
     ),

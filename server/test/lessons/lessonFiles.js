@@ -25,7 +25,7 @@ export function createLessonFields(overrides = {}) {
     title,
     caption: `Caption of ${title}`,
     altText: `Picture of ${title}`,
-    picture: { view: "pick", ...picture },
+    picture: { view: "pick", side: "profile", ...picture },
   });
   return {
     category: "right-hand",

@@ -113,3 +113,11 @@ export function drawVerdictBadge(center, isMistake) {
     strokePath(mark, palette.surface, 3.6),
   );
 }
+
+/** Draws a ring around the part of a mistake that is wrong. */
+export function drawFaultRing(center, radius) {
+  return [
+    drawCircle(center, radius, "none", { stroke: palette.surface, strokeWidth: 6 }),
+    drawCircle(center, radius, "none", { stroke: palette.danger, strokeWidth: 3.4 }),
+  ];
+}

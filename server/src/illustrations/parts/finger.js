@@ -6,8 +6,36 @@ import { palette } from "../palette.js";
 import { createElement, drawAt, fillPath, strokePath } from "../svg.js";
 
 export const OUTLINE_WIDTH = 2.4;
-const PICK_REACH = 17;
+const PICK_REACH = 15.5;
 const PICK_PAD_OFFSET = 4.5;
+
+// Share of a bend that reaches each bone.
+const BEND_WEIGHTS = { thumb: [0.7, 1, 1.1], finger: [0.55, 1, 1.2] };
+const JOINT_ROUNDING = 0.2;
+
+/** Returns the joints of `bones`, which point along `angles` and turn clockwise by `bend`. */
+export function createJoints({ base, lengths, radii }, { angles, bend = 0, isThumb, scale = 1 }) {
+  const weights = isThumb ? BEND_WEIGHTS.thumb : BEND_WEIGHTS.finger;
+  const joints = [[...base, radii[0]]];
+  angles.forEach((angle, index) => {
+    const point = movePoint(joints[index], angle + bend * weights[index], lengths[index] * scale);
+    joints.push([...point, radii[index + 1]]);
+  });
+  return joints;
+}
+
+/** Returns path data for a finger, with the corner at each inner joint rounded off. */
+export function getFingerPath({ joints }) {
+  return getLimbPath(
+    joints.flatMap((joint, index) => {
+      if (index === 0 || index === joints.length - 1) return [joint];
+      const [entry, exit] = [joints[index - 1], joints[index + 1]].map((neighbour) =>
+        interpolate(joint, neighbour, JOINT_ROUNDING),
+      );
+      return [entry, interpolate(joint, interpolate(entry, exit, 0.5), 0.5), exit];
+    }),
+  );
+}
 
 function getTipAngle({ joints }) {
   return getAngle(joints.at(-2), joints.at(-1));
@@ -26,8 +54,8 @@ export function drawPick({ padSide }) {
   const center = padSide * PICK_PAD_OFFSET;
   const halfWidth = padSide === 0 ? 5.8 : 4;
   const outline =
-    `M-8 ${-halfWidth + 1}Q-11 0 -8 ${halfWidth - 1}C2 ${halfWidth + 1} 12 ${halfWidth} ${PICK_REACH} 1.2` +
-    `Q${PICK_REACH + 1.4} 0 ${PICK_REACH} -1.2C12 ${-halfWidth} 2 ${-halfWidth - 1} -8 ${-halfWidth + 1}Z`;
+    `M-11 ${-halfWidth + 1.4}Q-15 0 -11 ${halfWidth - 1.4}C0 ${halfWidth + 1} 10 ${halfWidth + 0.4} ${PICK_REACH - 0.6} 1.9` +
+    `Q${PICK_REACH + 1.4} 0 ${PICK_REACH - 0.6} -1.9C10 ${-halfWidth - 0.4} 0 ${-halfWidth - 1} -11 ${-halfWidth + 1.4}Z`;
   const stroke = { stroke: palette.frame, strokeWidth: 0.9 };
   return drawAt([0, center], 0, fillPath(outline, palette.pick, stroke));
 }
@@ -94,28 +122,32 @@ function createHighlight({ joints }, baseColor) {
 }
 
 /** Draws the outline that merges with the palm's outline. Draw it before any fill of the hand. */
-export function drawFingerSilhouette({ joints }) {
-  return strokePath(getLimbPath(joints), palette.skinLine, OUTLINE_WIDTH);
+export function drawFingerSilhouette(finger) {
+  return strokePath(getFingerPath(finger), palette.skinLine, OUTLINE_WIDTH);
 }
 
-/** Draws a finger whose outline starts at fraction `outlineStart` of its first bone. */
+function getOutlineStart(joints, boneCount) {
+  const index = Math.floor(boneCount);
+  return interpolate(joints[index], joints[index + 1], boneCount - index);
+}
+
+/** Draws a finger whose own outline starts `outlineStart` bones from its base. */
 export function drawFinger(finger) {
   const { joints, hasPick, isActive, isFar, outlineStart = 0.6 } = finger;
   const tip = joints.at(-1);
   const tipAngle = getTipAngle(finger);
-  const freePath = getLimbPath([
-    interpolate(joints[0], joints[1], outlineStart),
-    ...joints.slice(1),
-  ]);
+  const freePath = getFingerPath({
+    joints: [getOutlineStart(joints, outlineStart), ...joints.slice(Math.floor(outlineStart) + 1)],
+  });
   const skinColor = isFar ? palette.skinFar : palette.skin;
   const highlight = isActive ? createHighlight(finger, skinColor) : null;
   return [
     hasPick && drawAt(tip, tipAngle, drawPick(finger)),
     strokePath(freePath, palette.skinLine, OUTLINE_WIDTH),
-    fillPath(getLimbPath(joints), skinColor),
+    fillPath(getFingerPath(finger), skinColor),
     fillPath(freePath, isActive ? palette.highlightShade : palette.skinShade),
     highlight?.definition,
-    fillPath(getLimbPath(getLitJoints(finger)), highlight?.fill ?? skinColor),
+    fillPath(getFingerPath({ joints: getLitJoints(finger) }), highlight?.fill ?? skinColor),
     drawCreases(finger),
     drawAt(tip, tipAngle, drawNail(finger, tip[2]), hasPick && drawTape(tip[2])),
   ];

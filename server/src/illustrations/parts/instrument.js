@@ -37,11 +37,11 @@ export function drawVibration(start, end, amplitude = 11) {
   );
 }
 
-/** Draws a standing bridge whose notch is at `apex`. */
-export function drawBridge(apex, { scale = 1, isFar = false } = {}) {
+/** Draws a standing bridge whose notch is at `apex`. Its legs spread across the strings. */
+export function drawBridge(apex, { scale = 1, isFar = false, isOblique = false } = {}) {
   const body = "M-3 2Q-5 24 -19 37V44H-9Q-8 30 0 30Q8 30 9 44H19V37Q5 24 3 2Z";
   return drawGroup(
-    `translate(${formatPoint(apex)}) scale(${scale})`,
+    `translate(${formatPoint(apex)}) scale(${scale}) ${isOblique ? "scale(0.72 1) skewY(11)" : ""}`,
     fillPath(body, isFar ? palette.bridgeShade : palette.bridge, {
       stroke: palette.frame,
       strokeWidth: 1.2,

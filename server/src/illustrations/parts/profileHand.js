@@ -1,17 +1,17 @@
 // A left hand seen from the thumb side, in millimetres: wrist at the origin, fingers toward +x.
 // Its mirror image is a right hand.
-import { getSplinePath, movePoint, rotatePoint } from "../geometry.js";
+import { getSplinePath, rotatePoint } from "../geometry.js";
 import { palette } from "../palette.js";
 import { drawAt, fillPath, strokePath } from "../svg.js";
-import { drawFinger, drawFingerSilhouette, OUTLINE_WIDTH } from "./finger.js";
+import { createJoints, drawFinger, drawFingerSilhouette, OUTLINE_WIDTH } from "./finger.js";
 import { drawSleeve } from "./sleeve.js";
 
 const BONES = {
-  thumb: { base: [24, 9], lengths: [40, 30, 21], radii: [18, 13, 10.6, 8.4] },
+  thumb: { base: [24, 9], lengths: [37, 29, 21], radii: [19, 13.4, 10.6, 8.4] },
   index: { base: [82, -8], lengths: [43, 26, 19], radii: [13, 9.8, 8.3, 7.1] },
   middle: { base: [88, -16], lengths: [50, 31, 21], radii: [12, 9.7, 8.2, 7.1] },
   ring: { base: [86, -22], lengths: [52, 31, 21], radii: [11, 9, 7.8, 6.8] },
-  little: { base: [76, -25], lengths: [44, 25, 18], radii: [10, 8, 7, 6.2] },
+  little: { base: [77, -24], lengths: [45, 26, 19], radii: [10, 8, 7, 6.2] },
 };
 
 /** Direction of each bone, from base to tip. */
@@ -21,14 +21,14 @@ const POSES = {
     index: [27, 68, 90],
     middle: [15, 57, 80],
     ring: [2, 42, 68],
-    little: [-13, 18, 44],
+    little: [-13, 12, 40],
   },
   collapsed: {
-    thumb: [50, 72, 38],
-    index: [12, 80, 42],
-    middle: [3, 68, 30],
-    ring: [-8, 52, 18],
-    little: [-22, 5, 10],
+    thumb: [52, 78, 20],
+    index: [14, 86, 36],
+    middle: [6, 76, 22],
+    ring: [-3, 50, 14],
+    little: [-12, 8, 12],
   },
   flat: {
     thumb: [36, 40, 36],
@@ -38,25 +38,25 @@ const POSES = {
     little: [-12, -10, -8],
   },
   pinch: {
-    thumb: [33, 40, 58],
+    thumb: [31, 38, 54],
     index: [38, 105, 140],
     middle: [24, 76, 112],
-    ring: [11, 60, 96],
-    little: [-3, 42, 72],
+    ring: [13, 60, 92],
+    little: [-9, 24, 54],
   },
   press: {
-    thumb: [24, 20, 8],
-    index: [34, 72, 88],
-    middle: [24, 66, 86],
-    ring: [16, 56, 84],
-    little: [-6, 26, 52],
+    thumb: [26, 24, 14],
+    index: [32, 68, 84],
+    middle: [24, 64, 84],
+    ring: [17, 57, 84],
+    little: [-2, 24, 50],
   },
   pressCollapsed: {
     thumb: [22, 16, 4],
     index: [26, 84, 26],
     middle: [21, 84, 24],
     ring: [16, 76, 18],
-    little: [-12, 10, 20],
+    little: [-4, 20, 30],
   },
   touch: {
     thumb: [25, 20, 8],
@@ -67,26 +67,25 @@ const POSES = {
   },
 };
 
-// Share of a flexion angle that reaches each bone.
-const FLEXION_WEIGHTS = { thumb: [0.7, 1, 1.1], finger: [0.55, 1, 1.2] };
+// Perspective for the pressing hand, which puts three fingertips on one line.
+const PRESS_SCALES = { index: 0.96, middle: 0.97, ring: 1.11, little: 1.14 };
 
 /** Returns one finger of `pose`. A positive `flexion` closes it toward the palm. */
 export function createProfileFinger(name, pose, flexion = 0) {
-  const { base, lengths, radii } = BONES[name];
   const isThumb = name === "thumb";
   const padSide = isThumb ? -1 : 1;
-  const weights = isThumb ? FLEXION_WEIGHTS.thumb : FLEXION_WEIGHTS.finger;
-  const joints = [[...base, radii[0]]];
-  POSES[pose][name].forEach((angle, index) => {
-    const direction = angle + padSide * flexion * weights[index];
-    joints.push([...movePoint(joints[index], direction, lengths[index]), radii[index + 1]]);
+  const joints = createJoints(BONES[name], {
+    angles: POSES[pose][name],
+    bend: padSide * flexion,
+    isThumb,
+    scale: pose === "press" ? PRESS_SCALES[name] : 1,
   });
   return {
     joints,
     padSide,
     hasPick: name !== "little",
     isFar: name === "ring" || name === "little",
-    outlineStart: isThumb ? 0.95 : 0.55,
+    outlineStart: isThumb ? 1.2 : 0.55,
   };
 }
 
@@ -108,7 +107,7 @@ function getPalmPath(forearmAngle, thumb) {
     [thumbX + 14, thumbY - 11],
     [thumbX + 6, thumbY + 4],
     [thumbX - 14, thumbY + 2],
-    [14, 26],
+    [17, 29],
     [-8, 20],
     ...rotateForearm([
       [-40, 22],

@@ -16,7 +16,8 @@ import { createProfileFinger, drawProfileHand } from "../parts/profileHand.js";
 import { drawGroup, drawPolyline, drawRectangle } from "../svg.js";
 import { FINGER_NAMES } from "./pluckPlan.js";
 
-const PRESS_DEPTHS = { lifted: -26, none: 0, light: 10, full: 24 };
+const PRESS_DEPTHS = { lifted: -26, none: 0, light: 9, full: 27 };
+const FINGERTIP_OFFSETS = [-18, 18];
 const FAR_STRING_SHIFT = [-15, -16];
 const ARROWS = {
   down: {
@@ -52,8 +53,8 @@ const ARROWS = {
 // Scene x of the left hand's contact, the nut and the right thumb. The bridge's notch is the origin.
 const LAYOUTS = {
   press: { contactX: -140, nutX: 230, thumbX: 150, focus: [-290, -135, 345, 205] },
-  pressAndPluck: { contactX: -120, nutX: 230, thumbX: 135, focus: [-250, -135, 440, 195] },
-  harmonic: { contactX: 190, nutX: 380, thumbX: 350, focus: [-30, -135, 440, 195] },
+  pressAndPluck: { contactX: -120, nutX: 230, thumbX: 108, focus: [-235, -135, 430, 195] },
+  harmonic: { contactX: 190, nutX: 380, thumbX: 352, focus: [-34, -135, 460, 195] },
 };
 
 /** Returns the height of an unpressed string, which falls away from the bridge on both sides. */
@@ -71,11 +72,15 @@ function drawHandAt(point, { fingers, contactName, tilt = 0, isMirrored }) {
   );
 }
 
-function createHandFingers(pose, activeNames, overrides) {
+function createHandFingers(pose, activeNames, { flexion = 0, ...overrides }) {
   return Object.fromEntries(
     FINGER_NAMES.map((name) => [
       name,
-      { ...createProfileFinger(name, pose), isActive: activeNames.includes(name), ...overrides },
+      {
+        ...createProfileFinger(name, pose, name === "thumb" ? 0 : flexion),
+        isActive: activeNames.includes(name),
+        ...overrides,
+      },
     ]),
   );
 }
@@ -88,7 +93,7 @@ function drawLeftHand(contact, { pose, press, move, isHarmonic, isPlucking }) {
     : createHandFingers(pressPose, isWaiting ? [] : ["index", "middle", "ring"], {
         hasPick: false,
       });
-  return drawHandAt(contact, { fingers, contactName: isHarmonic ? "index" : "middle", tilt: 11 });
+  return drawHandAt(contact, { fingers, contactName: isHarmonic ? "index" : "middle", tilt: 14 });
 }
 
 function drawFarStrings(stringNumber, nutX) {
@@ -96,7 +101,7 @@ function drawFarStrings(stringNumber, nutX) {
     const apex = FAR_STRING_SHIFT.map((value) => value * distance);
     const getEnd = (x) => [x, apex[1] + getStringY(x)];
     return [
-      drawBridge(apex, { isFar: true }),
+      drawBridge(apex, { isFar: true, isOblique: true }),
       drawString([getEnd(-500), apex, getEnd(nutX)], { stringNumber: stringNumber + distance }),
     ];
   });
@@ -131,9 +136,12 @@ export function drawFrontView(picture, frame) {
   const layout = LAYOUTS[isHarmonic ? "harmonic" : isPlucking ? "pressAndPluck" : "press"];
   const contactX = layout.contactX + (picture.contactShift ?? 0);
   const contact = [contactX, getStringY(contactX) + PRESS_DEPTHS[press]];
-  const stringContact = [contactX, Math.max(contact[1], getStringY(contactX))];
+  const stringContacts = (isHarmonic ? [0] : FINGERTIP_OFFSETS).map((offset) => [
+    contactX + offset,
+    Math.max(contact[1], getStringY(contactX)),
+  ]);
   const [tail, bridge, nut] = [-500, 0, layout.nutX].map((x) => [x, getStringY(x)]);
-  const stringPoints = [tail, bridge, stringContact, nut].sort((a, b) => a[0] - b[0]);
+  const stringPoints = [tail, bridge, ...stringContacts, nut].sort((a, b) => a[0] - b[0]);
   const vibratingSpans = isHarmonic
     ? [
         [bridge, interpolate(bridge, nut, 0.5)],
@@ -145,7 +153,7 @@ export function drawFrontView(picture, frame) {
     frame,
   );
   const arrow = ARROWS[move];
-  const arrowOrigin = addPoints(contact, isHarmonic ? [34, 22] : [46, -8]);
+  const arrowOrigin = addPoints(contact, isHarmonic ? [34, 22] : [50, -8]);
   return [
     camera.drawScene(
       drawBoard(-46),
@@ -155,20 +163,20 @@ export function drawFrontView(picture, frame) {
       drawFarStrings(stringNumber, layout.nutX),
       drawRectangle([layout.nutX, -52, 400, 120], palette.frame),
       drawRectangle([layout.nutX - 2, -46, 6, 108], palette.bridge),
-      drawBridge(bridge),
+      drawBridge(bridge, { isOblique: true }),
       picture.isSounding && vibratingSpans.map(([start, end]) => drawVibration(start, end, 15)),
       PRESS_DEPTHS[press] > 0 &&
         drawPolyline([tail, bridge], palette.surface, 1.2, { strokeDasharray: "4 5" }),
       drawString(stringPoints, { stringNumber, isActive: true, width: 1.6 }),
       isPlucking &&
         drawHandAt([layout.thumbX, getStringY(layout.thumbX) + 2], {
-          fingers: createHandFingers("rounded", ["thumb"]),
+          fingers: createHandFingers("rounded", ["thumb"], { flexion: 12 }),
           contactName: "thumb",
           isMirrored: true,
         }),
       drawLeftHand(contact, picture),
     ),
-    drawNoteBadge(stringNumber, camera.projectPoint([isHarmonic ? 42 : 30, getStringY(30)])),
+    drawNoteBadge(stringNumber, camera.projectPoint([isHarmonic ? 42 : 28, getStringY(28)])),
     picture.hasMeasure &&
       drawMeasure(isHarmonic ? [0, layout.nutX / 2, layout.nutX] : [contactX, 0], camera),
     arrow &&
@@ -182,4 +190,8 @@ export function drawFrontView(picture, frame) {
       frame,
     }),
   ];
+}
+
+export function formatActiveHands({ isPlucking }) {
+  return isPlucking ? "Both hands" : "Left hand";
 }

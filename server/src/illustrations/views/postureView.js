@@ -20,29 +20,29 @@ const BODIES = {
   upright: {
     torso: [
       [-1, -56, 10.5],
-      [0, -72, 9],
-      [1, -90, 10],
+      [1, -74, 8.6],
+      [1.5, -95, 10],
     ],
     arm: [
-      [0, -92, 5.2],
-      [9, -73, 4.2],
-      [31, -83, 3],
+      [0.5, -98, 5.2],
+      [7, -79, 4.2],
+      [28, -84, 3],
     ],
-    head: [5, -115],
+    head: [5, -120],
     headAngle: 10,
   },
   slouched: {
     torso: [
       [-5, -56, 10.5],
-      [-6, -71, 10],
-      [3, -85, 10.5],
+      [-7, -74, 10],
+      [3, -89, 10.5],
     ],
     arm: [
-      [6, -90, 5.4],
-      [11, -69, 4.2],
-      [31, -80, 3],
+      [6, -94, 5.4],
+      [9, -73, 4.2],
+      [28, -82, 3],
     ],
-    head: [20, -103],
+    head: [20, -107],
     headAngle: 36,
   },
 };
@@ -168,22 +168,22 @@ function drawPlayer({ torso, arm, head, headAngle }) {
     drawAt(
       wrist,
       0,
-      drawGroup("scale(0.1)", drawProfileHand({ fingers, forearmAngle: -20, hasSleeve: false })),
+      drawGroup("scale(0.1)", drawProfileHand({ fingers, forearmAngle: -12, hasSleeve: false })),
     ),
     drawLimb(arm, palette.primary, palette.primaryDark),
   ];
 }
 
 const ANCHORS = {
-  shoulders: { target: [-2, -95], center: [-44, -112] },
+  shoulders: { target: [-2, -101], center: [-44, -112] },
   seat: { target: [2, -45], center: [-52, -54] },
-  gap: { target: [18, -64], center: [72, -108] },
+  gap: { target: [18, -64], center: [84, -46] },
   feet: { target: [46, -3], center: [92, -20] },
 };
 
 export function drawPostureView(picture, frame) {
   const camera = createCamera(
-    frame.isCompact ? [-30, -150, 100, 158] : [-70, -134, 180, 140],
+    frame.isCompact ? [-30, -150, 100, 158] : [-70, -139, 180, 145],
     frame,
   );
   return [

@@ -1,9 +1,9 @@
 // The right hand from the thumb side, looking along the strings. The player is on the right.
 // The scene is built as a left hand facing +x, and the camera mirrors it.
 import { createCamera } from "../camera.js";
-import { addPoints, findRoot } from "../geometry.js";
+import { addPoints, findRoot, rotatePoint } from "../geometry.js";
 import { palette } from "../palette.js";
-import { drawArrow, drawLabels, drawNoteBadge } from "../parts/annotations.js";
+import { drawArrow, drawFaultRing, drawLabels, drawNoteBadge } from "../parts/annotations.js";
 import { drawFingerGhost, getContactPoint } from "../parts/finger.js";
 import {
   drawBoard,
@@ -14,16 +14,21 @@ import {
   STRING_NUMBERS,
 } from "../parts/instrument.js";
 import { createProfileFinger, drawProfileHand } from "../parts/profileHand.js";
-import { drawCircle, strokePath } from "../svg.js";
+import { drawAt, drawCircle, strokePath } from "../svg.js";
 import { createFingers, createPluckPlan } from "./pluckPlan.js";
 
 const STRING_SPACING = 20;
 const STRING_SLANT = 0.6;
-const THUMB_STRING_X = 27;
+const THUMB_STRING_X = 26;
 const NUT_Y = -4;
-// The nearer fingers curl, so that they do not hide a ring finger that plays alone.
-const RING_CLEARANCE_FLEXIONS = { thumb: 0, index: 18, middle: 20, little: -8 };
-const FOREARM_ANGLES = { level: 0, low: 27, high: -30 };
+// The hand's angle, the forearm's angle relative to it, and how far the wrist drops.
+const WRISTS = {
+  level: { handAngle: 0, forearmAngle: 0, drop: 0 },
+  low: { handAngle: -14, forearmAngle: 36, drop: 30 },
+  high: { handAngle: 14, forearmAngle: -44, drop: -7 },
+};
+// Extra drop that brings a weak pose down to the strings.
+const POSE_DROPS = { flat: 24, collapsed: 11 };
 
 function getStringPoint(offset, y) {
   return [THUMB_STRING_X + offset * STRING_SPACING + y * STRING_SLANT, y];
@@ -44,6 +49,17 @@ function createFingerOnString(name, pose, offset) {
     return x - getStringPoint(offset, y)[0];
   };
   return createProfileFinger(name, pose, findRoot(getError, -24, 40));
+}
+
+/** Returns the flexion of each relaxed finger, where the rounded pose would hide a playing one. */
+function getClearanceFlexions(pose, strokes) {
+  const soloName = strokes.length === 1 && strokes[0].name;
+  if (pose !== "collapsed") {
+    return soloName === "ring" ? { index: 18, middle: 20, little: -8 } : null;
+  }
+  return soloName === "thumb"
+    ? { index: -10, middle: -5 }
+    : { index: 14, middle: -14, ring: -20, little: -10 };
 }
 
 function drawStrings({ getOffset, strokes }, frame) {
@@ -77,9 +93,9 @@ function drawStrokeArrow({ move, sign }, contact, camera, isMistake) {
   if (move === "both") {
     return drawArrow(
       projectOffsets([
-        [-22, 14],
-        [9, 17],
-        [40, 14],
+        [-24, 10],
+        [6, 13],
+        [36, 10],
       ]),
       { isTwoWay: true, isMistake },
     );
@@ -87,9 +103,9 @@ function drawStrokeArrow({ move, sign }, contact, camera, isMistake) {
   if (sign === 0) return null;
   return drawArrow(
     projectOffsets([
-      [9 - sign * 16, 14],
-      [9 + sign * 2, 17],
-      [9 + sign * 26, 16],
+      [6 - sign * 14, 10],
+      [6 + sign * 3, 13],
+      [6 + sign * 26, 12],
     ]),
     { isMistake },
   );
@@ -117,9 +133,15 @@ function drawWristArrow(wristMove, camera, isMistake) {
 
 function drawBall() {
   return [
-    drawCircle([99, 41], 26, palette.danger),
-    strokePath("M84 34Q88 24 98 23", palette.dangerTint, 3),
+    drawCircle([97, 40], 27, palette.info),
+    strokePath("M82 33Q86 23 96 22", palette.tape, 3),
   ];
+}
+
+/** Returns the [point, radius] of each joint that a mistake bends wrongly. */
+function listFaults({ pose, wrist = "level", wristMove }, activeFingers) {
+  const tipFaults = pose === "collapsed" ? activeFingers.map(({ joints }) => [joints[2], 23]) : [];
+  return wrist === "level" || wristMove ? tipFaults : [...tipFaults, [[0, 0], 29]];
 }
 
 function getAnchors(fingers, focusedFinger) {
@@ -127,7 +149,7 @@ function getAnchors(fingers, focusedFinger) {
     wrist: { target: [0, -6], center: [-5, -52] },
     knuckle: { target: focusedFinger.joints[0], center: [70, -58] },
     joint: { target: focusedFinger.joints[2], center: [185, -52] },
-    thumb: { target: fingers.thumb.joints[1], center: [10, -54] },
+    thumb: { target: fingers.thumb.joints[0], center: [10, -54] },
     pick: { target: getContactPoint(focusedFinger), center: [-30, 84] },
     palm: { target: [92, 36], center: [-30, 84] },
     note: { center: [100, -56] },
@@ -136,21 +158,28 @@ function getAnchors(fingers, focusedFinger) {
 
 export function drawSideView(picture, frame) {
   const { pose = "rounded", wrist = "level", wristMove, hasBall, isMistake } = picture;
+  const { handAngle, forearmAngle, drop } = WRISTS[wrist];
+  const wristPoint = [0, drop + (POSE_DROPS[pose] ?? 0)];
+  const toScenePoint = (point) => addPoints(rotatePoint(point, handAngle), wristPoint);
   const plan = createPluckPlan(picture);
-  const isRingAlone = plan.strokes.length === 1 && plan.strokes[0].name === "ring";
-  const createFinger = (name, offset) => {
-    if (pose !== "rounded") return createProfileFinger(name, pose);
-    if (offset !== undefined) return createFingerOnString(name, pose, offset);
-    return createProfileFinger(name, pose, isRingAlone ? RING_CLEARANCE_FLEXIONS[name] : 0);
+  const clearanceFlexions = getClearanceFlexions(pose, plan.strokes);
+  const createFinger = (name, { offset, flexion }) => {
+    // Only the fingers that play collapse.
+    if (offset === undefined && (pose === "rounded" || pose === "collapsed")) {
+      return createProfileFinger(name, "rounded", clearanceFlexions?.[name] ?? flexion);
+    }
+    return pose === "rounded"
+      ? createFingerOnString(name, pose, offset)
+      : createProfileFinger(name, pose);
   };
   const fingers = createFingers(plan.strokes, createFinger);
   const activeStrokes = plan.strokes.filter(({ isActive }) => isActive);
   // A pose other than "rounded" is rigid, so the strings move to meet the first finger.
   const [firstStroke] = plan.strokes;
-  const contact = firstStroke && getContactPoint(fingers[firstStroke.name]);
+  const contact = firstStroke && toScenePoint(getContactPoint(fingers[firstStroke.name]));
   const shift = contact ? contact[0] - getStringPoint(firstStroke.endOffset, contact[1])[0] : 0;
   const getOffset = (stringNumber) => plan.getOffset(stringNumber) + shift / STRING_SPACING;
-  const focus = frame.isCompact ? [-50, -50, 280, 176] : [-42, -72, 272, 214];
+  const focus = frame.isCompact ? [-50, -45, 280, 168] : [-42, -72, 272, 214];
   const camera = createCamera(focus, frame, { isMirrored: true });
   return [
     camera.drawScene(
@@ -159,9 +188,9 @@ export function drawSideView(picture, frame) {
       drawStrings({ ...plan, getOffset }, frame),
       plan.strokes
         .filter(({ isFinished }) => isFinished)
-        .map(({ name, offset }) => drawFingerGhost(createFinger(name, offset))),
+        .map(({ name, offset }) => drawFingerGhost(createFinger(name, { offset }))),
       hasBall && drawBall(),
-      drawProfileHand({ fingers, forearmAngle: FOREARM_ANGLES[wrist] }),
+      drawAt(wristPoint, handAngle, drawProfileHand({ fingers, forearmAngle })),
     ),
     !frame.isCompact &&
       activeStrokes.map(({ string }) =>
@@ -170,11 +199,16 @@ export function drawSideView(picture, frame) {
     activeStrokes.map((stroke) =>
       drawStrokeArrow(
         stroke,
-        getContactPoint(createFinger(stroke.name, stroke.offset)),
+        toScenePoint(getContactPoint(createFinger(stroke.name, { offset: stroke.offset }))),
         camera,
         isMistake,
       ),
     ),
+    isMistake &&
+      listFaults(
+        picture,
+        activeStrokes.map(({ name }) => fingers[name]),
+      ).map(([point, radius]) => drawFaultRing(camera.projectPoint(toScenePoint(point)), radius)),
     wristMove && drawWristArrow(wristMove, camera, isMistake),
     drawLabels(picture.labels, {
       anchors: getAnchors(fingers, fingers[activeStrokes[0]?.name ?? "middle"]),

@@ -11,43 +11,39 @@ import {
   drawVibration,
   STRING_NUMBERS,
 } from "../parts/instrument.js";
-import { createTopFinger, drawTopHand } from "../parts/topHand.js";
+import { createTopFinger, drawTopHand, drawTopHandShadow } from "../parts/topHand.js";
 import { drawAt, drawRectangle } from "../svg.js";
 import { createFingers, createPluckPlan } from "./pluckPlan.js";
 
 const HAND_ANGLE = -20;
-const STRING_SPACING = 18.5;
-const THUMB_STRING_Y = -60;
+const STRING_SPACING = 18;
+const THUMB_STRING_Y = -56;
 const NUT_X = 34;
-const BADGE_X = -160;
-// Tremolo hand: the index finger holds the thumb pick, and the little finger rests past the nut.
-const SUPPORTED_NUT_X = -8;
-const SUPPORTED_TIP_OFFSETS = {
-  index: [-24, 50],
-  middle: [-32, 40],
-  ring: [-20, 30],
-  little: [10, 6],
-};
+const SUPPORTED_NUT_X = -12;
+const BADGE_X = -176;
+// Ends of a stroke's arrow, in strings from its own. They keep it clear of the other fingers.
+const ARROW_SPANS = { thumb: [-1, 1.1], index: [-1, 1.1], middle: [-0.8, 1.3], ring: [-0.3, 1.8] };
+const SWEEP_X = -150;
+const COMPARISON_FOCUS = [-235, -124, 290, 110];
 
 function getStringY(offset) {
   return THUMB_STRING_Y - offset * STRING_SPACING;
 }
 
 function getBridgePoint(offset) {
-  return [-196 - offset * 3.5, getStringY(offset)];
+  return [-216 - offset * 3.5, getStringY(offset)];
 }
 
 function getSceneContact(finger) {
   return rotatePoint(getContactPoint(finger), HAND_ANGLE);
 }
 
-function createFinger(name, offset) {
-  const createMovedFinger = (distance) =>
-    createTopFinger(name, rotatePoint([0, distance], -HAND_ANGLE));
-  if (offset === undefined) return createMovedFinger(name === "thumb" ? 0 : 8);
-  const getError = (distance) =>
-    getSceneContact(createMovedFinger(distance))[1] - getStringY(offset);
-  return createMovedFinger(findRoot(getError, -34, 34));
+/** Returns the finger, flexed so that its pick meets the string at `offset` if that is given. */
+function createFinger(name, { offset, flexion }) {
+  if (offset === undefined) return createTopFinger(name, { flexion });
+  const getError = (candidate) =>
+    getSceneContact(createTopFinger(name, { flexion: candidate }))[1] - getStringY(offset);
+  return createTopFinger(name, { flexion: findRoot(getError, -26, 30) });
 }
 
 function getStringRange([first, last]) {
@@ -65,24 +61,25 @@ function drawStrings({ getOffset, strokes }, markedStrings, nutX) {
         stringNumber,
         isActive: markedStrings.includes(stringNumber),
       }),
-      drawBridgeFromAbove(bridge, 0.85),
+      drawBridgeFromAbove(bridge, 0.62),
     ];
   });
 }
 
 function drawStrokeArrow({ name, move, sign, offset }, camera, isMistake) {
-  // The middle finger leaves no room on the ring finger's left.
-  const x = getSceneContact(createFinger(name, offset))[0] + (name === "ring" ? 34 : -15);
-  const projectOffset = (stringCount) => camera.projectPoint([x, getStringY(offset + stringCount)]);
-  if (move === "both") {
-    return drawArrow([projectOffset(-1.2), projectOffset(1.2)], { isTwoWay: true, isMistake });
-  }
-  if (sign === 0) return null;
-  return drawArrow([projectOffset(-sign * 0.5), projectOffset(sign * 1.2)], { isMistake });
+  if (sign === 0 && move !== "both") return null;
+  const x = getSceneContact(createFinger(name, { offset }))[0] - 11;
+  const [near, far] = ARROW_SPANS[name];
+  const points = (sign < 0 ? [far, near] : [near, far]).map((stringCount) =>
+    camera.projectPoint([x, getStringY(offset + stringCount)]),
+  );
+  return drawArrow(points, { isTwoWay: move === "both", isMistake });
 }
 
 function drawSweepArrow(sweep, { getOffset }, camera, isMistake) {
-  const points = sweep.map((string) => camera.projectPoint([-134, getStringY(getOffset(string))]));
+  const points = sweep.map((string) =>
+    camera.projectPoint([SWEEP_X, getStringY(getOffset(string))]),
+  );
   return drawArrow(points, { isMistake });
 }
 
@@ -90,27 +87,25 @@ function getAnchors(fingers) {
   const getTarget = (name) => rotatePoint(fingers[name].joints[2], HAND_ANGLE);
   return {
     thumb: { target: getTarget("thumb"), center: [-110, -8] },
-    index: { target: getTarget("index"), center: [-150, -110] },
-    middle: { target: getTarget("middle"), center: [-125, -180] },
-    ring: { target: getTarget("ring"), center: [30, -200] },
-    little: { target: getTarget("little"), center: [45, -170] },
+    index: { target: getTarget("index"), center: [-170, -135] },
+    middle: { target: getTarget("middle"), center: [-140, -190] },
+    ring: { target: getTarget("ring"), center: [-10, -205] },
+    little: { target: getTarget("little"), center: [30, -186] },
   };
 }
 
 export function drawTopView(picture, frame) {
   const { sweep, isSupported, isMistake } = picture;
   const plan = createPluckPlan(picture);
-  const fingers = createFingers(plan.strokes, (name, offset) =>
-    isSupported && name !== "thumb"
-      ? createTopFinger(name, SUPPORTED_TIP_OFFSETS[name])
-      : createFinger(name, offset),
+  const fingers = createFingers(plan.strokes, (name, position) =>
+    isSupported ? createTopFinger(name, { pose: "supported" }) : createFinger(name, position),
   );
   const nutX = isSupported ? SUPPORTED_NUT_X : NUT_X;
   const activeStrokes = plan.strokes.filter(({ isActive }) => isActive);
   const markedStrings =
     picture.notes ?? (sweep ? getStringRange(sweep) : activeStrokes.map(({ string }) => string));
-  const focus = frame.isCompact ? [-225, -194, 300, 184] : [-228, -206, 288, 222];
-  const camera = createCamera(focus, frame);
+  const focus = frame.isCompact ? [-240, -198, 300, 190] : [-242, -204, 290, 232];
+  const camera = createCamera(picture.verdict ? COMPARISON_FOCUS : focus, frame);
   const hasNeighbour = (string) => markedStrings.some((other) => Math.abs(other - string) === 1);
   const projectBadge = (string) =>
     camera.projectPoint([
@@ -127,9 +122,10 @@ export function drawTopView(picture, frame) {
       drawAt(
         [0, 0],
         HAND_ANGLE,
+        drawTopHandShadow({ fingers }),
         plan.strokes
           .filter(({ isFinished }) => isFinished)
-          .map(({ name, offset }) => drawFingerGhost(createFinger(name, offset))),
+          .map(({ name, offset }) => drawFingerGhost(createFinger(name, { offset }))),
         drawTopHand({ fingers }),
       ),
     ),
