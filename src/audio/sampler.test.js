@@ -24,8 +24,9 @@ const sliceSeconds = (output, startSec, endSec) =>
   output.subarray(startSec * SAMPLE_RATE, endSec * SAMPLE_RATE);
 const measureSemitonesAboveA3 = (output) => getCents(measurePitch(output), 220) / 100;
 const measureLevelDb = (output) => 20 * Math.log10(measureRms(output));
-const measureLargestStep = (output) =>
-  measurePeak(output.subarray(1).map((value, index) => value - output[index]));
+const measureLargestDifference = (output, other) =>
+  measurePeak(output.map((value, index) => value - other[index]));
+const measureLargestStep = (output) => measureLargestDifference(output.subarray(1), output);
 
 describe("every string in every key", () => {
   const midiNotes = [...new Set(KEYS.flatMap(getStringMidiNotes))];
@@ -70,6 +71,17 @@ test("every sample rings for over a second and ends in silence", () => {
   }
 });
 
+test("leaves a voice unchanged until the pluck that steals it", async () => {
+  const expected = await renderOutput((sampler) => sampler.pluckString(A3));
+
+  const output = await renderOutput((sampler) => {
+    sampler.pluckString(A3);
+    sampler.pluckString({ ...A3, startTime: 0.5 });
+  });
+
+  expect(measureLargestDifference(sliceSeconds(output, 0, 0.5), expected)).toBeLessThan(1e-6);
+});
+
 test("fades a stolen voice out without a click", async () => {
   const output = await renderOutput((sampler) => {
     sampler.pluckString(A3);
@@ -102,6 +114,7 @@ test.each([0, 0.008, 0.03])("does not clip 21 strings plucked %f s apart", async
 
   expect(measurePeak(output)).toBeGreaterThan(0.5);
   expect(measurePeak(output)).toBeLessThan(0.99);
+  expect(measureRms(sliceSeconds(output, 0, 0.5))).toBeLessThan(0.35);
 });
 
 test("bends a ringing string", async () => {
@@ -155,7 +168,7 @@ test("cancelPlucksFrom lets an earlier pluck of the same string ring on", async 
     sampler.cancelPlucksFrom(0.4);
   });
 
-  expect(measurePeak(output.map((value, index) => value - expected[index]))).toBeLessThan(1e-6);
+  expect(measureLargestDifference(output, expected)).toBeLessThan(1e-6);
 });
 
 test("holds a bounded number of sources after 10,000 plucks", () => {

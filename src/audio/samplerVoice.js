@@ -1,8 +1,6 @@
 import { disposeSourceAfter } from "./sourceDisposal.js";
 
-const RELEASE_TIME_CONSTANT_SEC = 0.008;
-// Eight time constants: the level is 69 dB down when the source stops.
-const RELEASE_DURATION_SEC = 8 * RELEASE_TIME_CONSTANT_SEC;
+const RELEASE_DURATION_SEC = 0.04;
 const BEND_TIME_CONSTANT_SEC = 0.015;
 
 /** Starts one pluck of `sample`: a buffer source and its gain node, connected to `outputNode`. */
@@ -48,7 +46,8 @@ export function startVoice({ audioContext, outputNode, sample, pluck, bendSemito
       if (time >= releaseTime) return;
       releaseTime = time;
       gainNode.gain.cancelScheduledValues(time);
-      gainNode.gain.setTargetAtTime(0, time, RELEASE_TIME_CONSTANT_SEC);
+      gainNode.gain.setValueAtTime(gain, time);
+      gainNode.gain.linearRampToValueAtTime(0, time + RELEASE_DURATION_SEC);
     },
 
     /** Cancels a fade that starts at or after `time`. */
