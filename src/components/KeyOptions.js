@@ -7,7 +7,7 @@ export const KEY_OPTIONS = KEYS.map((key) => ({
   accessibilityLabel: `Key of ${key}`,
 }));
 
-/** A single choice among the five tunings. */
-export function KeyOptions({ value, onChange }) {
-  return <OptionGroup label="Key" options={KEY_OPTIONS} value={value} onChange={onChange} />;
+/** A single choice among the five tunings. Takes OptionGroup's `value`, `onChange` and `style`. */
+export function KeyOptions(props) {
+  return <OptionGroup label="Key" options={KEY_OPTIONS} {...props} />;
 }

@@ -28,7 +28,6 @@ export function SimulatorScreen() {
 
   const safeArea = {
     paddingTop: insets.top,
-    paddingBottom: insets.bottom,
     paddingLeft: Math.max(insets.left, spacing.xl),
     paddingRight: Math.max(insets.right, spacing.md),
   };
@@ -37,7 +36,7 @@ export function SimulatorScreen() {
     <View style={[styles.screen, safeArea]}>
       <Stack.Screen options={SCREEN_OPTIONS} />
       <StatusBar hidden />
-      <Guzheng tuningKey={key} />
+      <Guzheng tuningKey={key} bottomInset={insets.bottom} />
       <View style={styles.controls}>
         <IconButton
           icon="contract"

@@ -25,13 +25,13 @@ function SoundStatus({ hasFailed, onRetry }) {
   );
 }
 
-/** The instrument, filling its parent: soundboard, playable strings and labels. */
-export function Guzheng({ tuningKey }) {
+/** The instrument, filling its parent. The strings stay above `bottomInset`. */
+export function Guzheng({ tuningKey, bottomInset }) {
   const { sampler, error, retry } = useSamplerStatus();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const layout = useMemo(
-    () => (height > 0 ? createBoardLayout({ width, height, key: tuningKey }) : null),
-    [width, height, tuningKey],
+    () => (height > 0 ? createBoardLayout({ width, height, key: tuningKey, bottomInset }) : null),
+    [width, height, tuningKey, bottomInset],
   );
 
   return (

@@ -43,7 +43,7 @@ export function SimulatorPanel() {
       ) : (
         <>
           <View style={styles.toolbar}>
-            <KeyOptions value={key} onChange={saveKey} />
+            <KeyOptions value={key} onChange={saveKey} style={styles.keys} />
             <IconButton icon="expand" label="Play full screen" onPress={openFullScreen} />
           </View>
           <View style={styles.frame}>
@@ -68,7 +68,14 @@ export function SimulatorPanel() {
 
 const styles = StyleSheet.create({
   panel: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
-  toolbar: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  toolbar: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.xs,
+  },
+  // The gaps shrink, so that the keys keep to one row on a 320-point phone.
+  keys: { flex: 1, maxWidth: 260, gap: 0, justifyContent: "space-between" },
   frame: {
     flex: 1,
     paddingLeft: spacing.md,

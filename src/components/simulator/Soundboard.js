@@ -8,10 +8,9 @@ const STRING_INDEXES = Array.from({ length: STRING_COUNT }, (_, index) => index)
 const GRAIN_INDEXES = Array.from({ length: 56 }, (_, index) => index);
 const THICKEST_STRING = 3.2;
 const THINNEST_STRING = 1.4;
-// A bridge from above, in units of 1/20 of the string spacing: two feet and a narrow waist.
+// A bridge from above: two feet and a narrow waist.
 const BRIDGE_PATH = "M-7 -14H7L4 -2V2L7 14H-7L-4 2V-2Z";
-const BRIDGE_UNITS_PER_SPACING = 20;
-const MAX_BRIDGE_SCALE = 1.6;
+const BRIDGE_PATH_LENGTH = 28;
 
 export function getStringColor(stringIndex) {
   return isGreenString(stringIndex) ? instrumentColors.greenString : instrumentColors.string;
@@ -51,7 +50,7 @@ function StringLine({ stringIndex, layout }) {
 }
 
 function Bridge({ stringIndex, layout }) {
-  const scale = Math.min(MAX_BRIDGE_SCALE, layout.stringSpacing / BRIDGE_UNITS_PER_SPACING);
+  const scale = layout.bridgeLength / BRIDGE_PATH_LENGTH;
   const position = `${layout.getBridgeX(stringIndex)} ${layout.getStringY(stringIndex)}`;
   return (
     <G transform={`translate(${position}) scale(${scale})`}>

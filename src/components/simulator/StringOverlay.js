@@ -93,7 +93,7 @@ export function StringOverlay({ ref, stringIndex, midi, layout, onActivate }) {
 const styles = StyleSheet.create({
   lane: { position: "absolute", left: 0, right: 0, flexDirection: "row", alignItems: "center" },
   pressedLane: { zIndex: 1 },
-  pressedSegment: { height: 5, backgroundColor: colors.bannerBackground },
+  pressedSegment: { height: 5, borderRadius: radii.pill, backgroundColor: colors.bannerBackground },
   soundingSegment: { flex: 1 },
   badge: {
     position: "absolute",

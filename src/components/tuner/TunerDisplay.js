@@ -12,6 +12,8 @@ import { ADVICE_BY_VERDICT, formatCents } from "./tunerMessages";
 const MAX_GAUGE_WIDTH = 400;
 // The screen's and the card's padding, and a margin that clears the corner button.
 const GAUGE_MARGIN = 96;
+// Larger text would wrap and unwrap as readings change, and move the controls below.
+const MAX_FONT_SCALE = 1.3;
 const ANNOUNCEMENT_DELAY_MS = 600;
 
 function getAdvice({ reading, isReferenceSounding }) {
@@ -20,7 +22,7 @@ function getAdvice({ reading, isReferenceSounding }) {
 }
 
 function describeTarget({ reading, activeIndex, targetsHz }) {
-  if (activeIndex === null) return "Any of the 21 strings";
+  if (activeIndex === null) return "Listening for any string";
   const stringName = `String ${getStringNumber(activeIndex)}`;
   if (!reading) return `${stringName} · tune to ${targetsHz[activeIndex].toFixed(1)} Hz`;
   return `${stringName} · ${reading.frequencyHz.toFixed(1)} Hz · ${formatCents(reading.cents)}`;
@@ -32,7 +34,13 @@ function AdvicePill({ tone, icon, text }) {
   return (
     <View style={[styles.pill, { backgroundColor }]}>
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="label" color={color} align="center" style={styles.pillText}>
+      <Text
+        variant="label"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.pillText}
+      >
         {text}
       </Text>
     </View>
@@ -58,16 +66,27 @@ export function TunerDisplay({ tuner }) {
   return (
     <BannerCard style={styles.card}>
       <TunerGauge reading={reading} width={gaugeWidth} />
+      <View style={styles.note}>
+        {activeIndex === null ? (
+          <Icon name="mic" size={48} color={colors.bannerTextSecondary} />
+        ) : (
+          <Text
+            role="heading"
+            variant="display"
+            color={reading?.verdict === "inTune" ? instrumentColors.inTune : colors.bannerText}
+            maxFontSizeMultiplier={1}
+            style={styles.noteName}
+          >
+            {getNoteName(midiNotes[activeIndex])}
+          </Text>
+        )}
+      </View>
       <Text
-        role="heading"
-        aria-label={activeIndex === null ? "No string yet" : undefined}
-        variant="display"
-        color={reading?.verdict === "inTune" ? instrumentColors.inTune : colors.bannerText}
-        style={styles.noteName}
+        variant="label"
+        color={colors.bannerTextSecondary}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {activeIndex === null ? "–" : getNoteName(midiNotes[activeIndex])}
-      </Text>
-      <Text variant="label" color={colors.bannerTextSecondary} align="center">
         {describeTarget(tuner)}
       </Text>
       <AdvicePill {...advice} />
@@ -85,7 +104,8 @@ export function TunerDisplay({ tuner }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", paddingTop: spacing.xl },
-  noteName: { fontSize: 64, lineHeight: 72, marginTop: -spacing.md },
+  note: { height: 72, justifyContent: "center", marginTop: -spacing.md },
+  noteName: { fontSize: 64, lineHeight: 72 },
   pill: {
     flexDirection: "row",
     alignItems: "center",

@@ -6,7 +6,7 @@ export const ADVICE_BY_VERDICT = {
   slightlyLow: { tone: "accent", text: "A little low. Tighten gently" },
   high: { tone: "accent", text: "Too high. Loosen" },
   low: { tone: "accent", text: "Too low. Tighten" },
-  farHigh: { tone: "danger", icon: "warning", text: "Stop tightening! Far too high" },
+  farHigh: { tone: "danger", icon: "warning", text: "Too high! Stop tightening" },
   // Tightening the wrong string's pin while plucking a lower one is how strings get broken.
   farLow: { tone: "accent", text: "Very low. Is it the right string?" },
 };
