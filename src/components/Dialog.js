@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "@/theme";
 import { Button } from "./Button";
 import { IconTile } from "./IconTile";
@@ -17,9 +18,11 @@ export function Dialog({
   secondaryAction,
   children,
 }) {
+  const insets = useSafeAreaInsets();
+  const safeArea = { marginTop: insets.top + spacing.sm, marginBottom: insets.bottom + spacing.sm };
   return (
     <ModalFrame label={title} isVisible={isVisible} onClose={onClose} style={styles.frame}>
-      <View style={styles.dialog} onAccessibilityEscape={onClose}>
+      <View style={[styles.dialog, safeArea]} onAccessibilityEscape={onClose}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <View style={styles.summary}>
             <IconTile icon={icon} tone={tone} size={60} />
@@ -48,7 +51,6 @@ const styles = StyleSheet.create({
   dialog: {
     width: "100%",
     maxWidth: 400,
-    maxHeight: "88%",
     flexShrink: 1,
     backgroundColor: colors.background,
     borderRadius: radii.sheet,

@@ -1,5 +1,6 @@
 import { useField } from "formik";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors, spacing } from "@/theme";
 import { Text } from "./Text";
 import { TextField } from "./TextField";
@@ -8,11 +9,13 @@ import { TextField } from "./TextField";
 export function FormField({ name, label, hint, ...inputProps }) {
   const [field, { touched, error }, { setValue, setTouched }] = useField(name);
   const visibleError = touched ? error : undefined;
+  useAnnouncement(visibleError);
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
       <TextField
         label={label}
+        accessibilityHint={visibleError ?? hint}
         value={field.value}
         hasError={Boolean(visibleError)}
         onChangeText={(text) => setValue(text)}

@@ -7,6 +7,9 @@ const OUTLINE_WIDTH = 2;
 /**
  * A surface above a thick bottom border. A press moves the surface down without moving the layout.
  * `palette` is `{ fill, border }`; `style` positions the control and `contentStyle` lays out its children.
+ *
+ * The surface is a layer behind the content. Content with `flexGrow` would not do: in a control that
+ * has no definite width, Yoga expands it to the height of the screen, although a browser does not.
  */
 export function RaisedPressable({
   palette,
@@ -22,11 +25,14 @@ export function RaisedPressable({
 }) {
   const offset = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const travel = isOutlined ? depth - OUTLINE_WIDTH : depth;
+  const outlineWidth = isOutlined ? OUTLINE_WIDTH : 0;
+  const travel = depth - outlineWidth;
+  const baseStyle = { top: travel, backgroundColor: palette.border, borderRadius: radius };
   const surfaceStyle = {
+    bottom: travel,
     backgroundColor: palette.fill,
     borderColor: palette.border,
-    borderWidth: isOutlined ? OUTLINE_WIDTH : 0,
+    borderWidth: outlineWidth,
     borderRadius: radius,
   };
 
@@ -43,18 +49,14 @@ export function RaisedPressable({
   return (
     <Pressable
       role="button"
-      style={[{ paddingBottom: travel }, style]}
+      style={[styles.control, { paddingBottom: travel }, style]}
       onPressIn={handlePressIn}
       onPressOut={handlePressOut}
       {...pressableProps}
     >
-      <View
-        style={[
-          styles.base,
-          { top: travel, backgroundColor: palette.border, borderRadius: radius },
-        ]}
-      />
-      <Animated.View style={[styles.surface, surfaceStyle, contentStyle, animatedStyle]}>
+      <View style={[StyleSheet.absoluteFill, baseStyle]} />
+      <Animated.View style={[StyleSheet.absoluteFill, surfaceStyle, animatedStyle]} />
+      <Animated.View style={[{ margin: outlineWidth }, contentStyle, animatedStyle]}>
         {children}
       </Animated.View>
     </Pressable>
@@ -62,6 +64,5 @@ export function RaisedPressable({
 }
 
 const styles = StyleSheet.create({
-  base: { position: "absolute", left: 0, right: 0, bottom: 0 },
-  surface: { flexGrow: 1 },
+  control: { justifyContent: "center" },
 });

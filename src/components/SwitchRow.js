@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
-import { colors, MIN_TOUCH_SIZE, radii, spacing, springs } from "@/theme";
+import { colors, MIN_TOUCH_SIZE, PRESSED_OPACITY, radii, spacing, springs } from "@/theme";
 import { Text } from "./Text";
 
 const THUMB_TRAVEL = 22;
@@ -15,8 +15,9 @@ export function SwitchRow({ label, description, value, onChange }) {
       role="switch"
       aria-label={label}
       aria-checked={value}
+      accessibilityHint={description}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={styles.text}>
         <Text variant="bodyBold">{label}</Text>
@@ -35,6 +36,7 @@ export function SwitchRow({ label, description, value, onChange }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  pressed: { opacity: PRESSED_OPACITY },
   text: { flex: 1 },
   track: { width: 52, padding: 3, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
   trackOn: { backgroundColor: colors.primary.fill },

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from "react-native";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
@@ -16,6 +16,7 @@ export function ToastHost() {
   const dispatch = useDispatch();
   const toast = useSelector(selectToast);
   const insets = useSafeAreaInsets();
+  const marginBottom = insets.bottom + TAB_BAR_CLEARANCE + spacing.sm;
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -25,26 +26,31 @@ export function ToastHost() {
   }, [dispatch, toast]);
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + TAB_BAR_CLEARANCE + spacing.sm }]}>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
       {toast && (
         <Animated.View
           role="alert"
           entering={FadeInDown}
           exiting={FadeOut}
-          style={[styles.toast, toast.kind === "error" && styles.error]}
+          style={[styles.toast, { marginBottom }, toast.kind === "error" && styles.error]}
         >
           <Icon name={ICONS[toast.kind]} color={colors.bannerText} />
-          <Text variant="label" color={colors.bannerText} style={styles.message}>
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={1.5}
+            color={colors.bannerText}
+            style={styles.message}
+          >
             {toast.message}
           </Text>
         </Animated.View>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { position: "absolute", left: spacing.lg, right: spacing.lg, pointerEvents: "none" },
+  host: { justifyContent: "flex-end", paddingHorizontal: spacing.lg, pointerEvents: "none" },
   toast: {
     ...contentColumn,
     flexDirection: "row",
