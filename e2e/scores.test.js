@@ -8,18 +8,19 @@ const stack = await startStack();
 after(stack.stopStack);
 
 const OFFLINE_BANNER = "You’re offline. Showing downloads and favourites.";
+const JASMINE_FLOWER = "Jasmine Flower, Jiangsu folk song";
 const TALL_VIEWPORT = { width: 390, height: 1400 };
 
 const getScoreRows = (page) => page.getByRole("button", { name: /, Level \d · Key/ });
 
-async function getListedTitles(page) {
+/** Returns "<title>, <composer>" for each row. */
+async function getListedScores(page) {
   const labels = await getScoreRows(page).evaluateAll((rows) => rows.map((row) => row.ariaLabel));
-  return labels.map((label) => label.split(", ")[0]).sort();
+  return labels.map((label) => label.replace(/, Level \d · Key.*/, "")).sort();
 }
 
 async function openDeviceWithDownload(t) {
-  const device = await openTestDevice(t, stack);
-  await device.page.getByRole("button", { name: /^Jasmine Flower,/ }).click();
+  const device = await openTestDevice(t, stack, { path: "/scores/jasmine-flower" });
   await device.page.getByRole("button", { name: "Download for offline" }).click();
   await device.page.getByRole("button", { name: "Remove download" }).waitFor();
   return device;
@@ -28,7 +29,7 @@ async function openDeviceWithDownload(t) {
 test('acceptance check 1: searching "spring" lists only scores with it in the title or composer', async (t) => {
   const { page } = await openTestDevice(t, stack, { viewport: TALL_VIEWPORT });
   const { rows } = await stack.pool.query(
-    "SELECT title FROM scores WHERE title || ' ' || composer ILIKE '%spring%'",
+    "SELECT title, composer FROM scores WHERE title || ' ' || composer ILIKE '%spring%'",
   );
   const jasmineRow = page.getByRole("button", { name: /^Jasmine Flower,/ });
   await jasmineRow.waitFor();
@@ -40,7 +41,10 @@ test('acceptance check 1: searching "spring" lists only scores with it in the ti
     .waitFor();
 
   assert.ok(rows.length >= 2);
-  assert.deepEqual(await getListedTitles(page), rows.map((row) => row.title).sort());
+  assert.deepEqual(
+    await getListedScores(page),
+    rows.map((row) => `${row.title}, ${row.composer}`).sort(),
+  );
   assert.deepEqual(await findAccessibilityViolations(page), []);
 });
 
@@ -51,7 +55,7 @@ test("acceptance check 2: in airplane mode only the downloaded score is listed, 
   await openApp("/");
   await page.getByText(OFFLINE_BANNER).waitFor();
   await getScoreRows(page).waitFor();
-  assert.deepEqual(await getListedTitles(page), ["Jasmine Flower"]);
+  assert.deepEqual(await getListedScores(page), [JASMINE_FLOWER]);
 
   await getScoreRows(page).click();
   const pageImage = page.getByRole("img", { name: /^Jasmine Flower, page 1/ });
@@ -70,10 +74,10 @@ test("an unreachable server gives the same list as airplane mode", async (t) => 
   await page.getByText(OFFLINE_BANNER).waitFor();
   await getScoreRows(page).waitFor();
 
-  assert.deepEqual(await getListedTitles(page), ["Jasmine Flower"]);
+  assert.deepEqual(await getListedScores(page), [JASMINE_FLOWER]);
 });
 
-test("scrolling reaches the last score of the library", async (t) => {
+test("scrolling reaches the last score of the library, and the tab returns to the top", async (t) => {
   const { page } = await openTestDevice(t, stack);
   const { rows } = await stack.pool.query(
     "SELECT title FROM scores ORDER BY rank DESC, id DESC LIMIT 1",
@@ -82,9 +86,12 @@ test("scrolling reaches the last score of the library", async (t) => {
   await getScoreRows(page).first().hover();
 
   for (let step = 0; step < 200 && !(await lastRow.isVisible()); step += 1) {
-    await page.mouse.wheel(0, 800);
+    await page.mouse.wheel(0, 2000);
     await page.waitForTimeout(100);
   }
-
   assert.ok(await lastRow.isVisible());
+
+  await page.getByRole("tab", { name: "Scores" }).click();
+
+  await page.getByRole("button", { name: JASMINE_FLOWER }).first().waitFor();
 });

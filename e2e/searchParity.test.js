@@ -70,6 +70,17 @@ test("online and offline search return the same scores in the same order", async
   );
 });
 
+test("offline search finds a score however a learner types its name", () => {
+  const queriesByTitle = {
+    "Moonlit River in Spring (excerpt)": ["SPRING", " spring ", "ｓｐｒｉｎｇ"],
+    "Jasmine Flower": ["molihua", "mo li hua", "mòlìhuā", "茉莉", "花"],
+    "Colourful Clouds Chasing the Moon (excerpt)": ["彩雲追月", "彩云追月"],
+  };
+  for (const [title, queries] of Object.entries(queriesByTitle)) {
+    for (const text of queries) assert.equal(searchOffline({ query: text })[0]?.title, title, text);
+  }
+});
+
 test("the app and the server split any query into the same terms", () => {
   fc.assert(
     fc.property(fc.oneof(query, fc.string({ unit: "binary" })), (text) => {

@@ -6,6 +6,7 @@ function holdRequest() {}
 async function captureLibrary({ page, openApp, captureScreen }) {
   await openApp("/");
   await page.getByRole("button", { name: "Add Jasmine Flower to favourites", exact: true }).click();
+  await page.getByRole("button", { name: "Remove Jasmine Flower from favourites" }).waitFor();
   await captureScreen("scores-list");
 
   await page.getByRole("button", { name: "Level", exact: true }).click();
@@ -13,8 +14,7 @@ async function captureLibrary({ page, openApp, captureScreen }) {
   await page.getByRole("checkbox", { name: "Level 4" }).click();
   await captureScreen("scores-level-filter");
   await page.getByRole("button", { name: "Show scores" }).click();
-  await page.getByRole("searchbox").fill("spring");
-  await page.waitForResponse(/q=spring/);
+  await Promise.all([page.waitForResponse(/q=spring/), page.getByRole("searchbox").fill("spring")]);
   await captureScreen("scores-search");
 
   await page.getByRole("searchbox").fill("autumn thunder");
@@ -48,6 +48,14 @@ async function captureDetail({ page, context, openApp, captureScreen }) {
   await openApp("/scores/jasmine-flower-concert/pages");
   await page.getByRole("button", { name: "Next page" }).click();
   await captureScreen("score-pages");
+
+  await context.route(IMAGE_URL, (route) => route.abort());
+  await openApp("/scores/jasmine-flower/pages");
+  await page.getByText("This page didn’t load").waitFor();
+  await captureScreen("score-pages-failed");
+  await context.unroute(IMAGE_URL);
+  await page.getByRole("button", { name: "Try again" }).click();
+  await page.getByRole("img", { name: /^Jasmine Flower, page 1/ }).waitFor();
 
   await openApp("/downloads");
   await page.getByText("On this phone").waitFor();

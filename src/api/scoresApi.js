@@ -7,6 +7,8 @@ import { CURSOR_PAGING } from "./paging";
 
 export const MAX_IDS_PER_REQUEST = 100;
 
+export const createScoreRequest = (scoreId) => ({ url: `/scores/${encodeURIComponent(scoreId)}` });
+
 export const scoresApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Each page is `{ items: ScoreSummary[], nextCursor }`. */
@@ -29,7 +31,7 @@ export const scoresApi = api.injectEndpoints({
     }),
     /** Resolves to a {@link Score}. */
     getScore: build.query({
-      query: (scoreId) => ({ url: `/scores/${encodeURIComponent(scoreId)}` }),
+      query: createScoreRequest,
     }),
   }),
 });

@@ -2,14 +2,22 @@ import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import { useGetScoreQuery } from "@/api/scoresApi";
 import { findCachedScoreDetail } from "@/database/savedScoresRepository";
-import { selectDownloads } from "@/store/savedScoresSlice";
+import { selectIsOnline } from "@/store/connectivitySlice";
+import { selectDownload } from "@/store/savedScoresSlice";
 import { useResolveUrl } from "./useResolveUrl";
 import { useServices } from "./useServices";
+
+const OFFLINE_ERROR = {
+  status: null,
+  code: "network_error",
+  message: "The server is unreachable",
+  isUnreachable: true,
+};
 
 /** Returns the downloaded copy of a score, undefined while it is being read, or null when there is none. */
 function useDownloadedScore(scoreId) {
   const { database, files } = useServices();
-  const download = useSelector((state) => selectDownloads(state)[scoreId]);
+  const download = useSelector((state) => selectDownload(state, scoreId));
   const [result, setResult] = useState(null);
 
   useEffect(() => {
@@ -33,13 +41,15 @@ function useDownloadedScore(scoreId) {
 export function useScore(scoreId) {
   const resolveUrl = useResolveUrl();
   const downloaded = useDownloadedScore(scoreId);
-  const query = useGetScoreQuery(scoreId, {
-    skip: Boolean(downloaded) || downloaded === undefined,
-  });
+  const isOnline = useSelector(selectIsOnline);
+  const query = useGetScoreQuery(scoreId, { skip: downloaded !== null });
   // `data` outlives the skip, so the score stays on screen while a finished download is read.
   const fetchedScore = query.data?.id === scoreId ? query.data : undefined;
   const score = downloaded?.score ?? fetchedScore;
-  const error = score || query.isFetching ? undefined : query.error;
+  // A request to a server that is known to be unreachable can take two timeouts to fail.
+  const pendingError = isOnline ? undefined : OFFLINE_ERROR;
+  const requestError = query.isFetching ? pendingError : query.error;
+  const error = score ? undefined : requestError;
 
   return {
     score,

@@ -1,10 +1,12 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { BannerCard } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { StringsIllustration } from "@/components/illustrations/StringsIllustration";
 import { DownloadRow } from "@/components/scores/DownloadRow";
+import { RemoveDownloadDialog } from "@/components/scores/RemoveDownloadDialog";
 import { ScoreList } from "@/components/scores/ScoreList";
 import { TransferStatus } from "@/components/scores/TransferStatus";
 import { Screen } from "@/components/Screen";
@@ -23,7 +25,12 @@ export function DownloadsScreen() {
   const transferringScores = useSelector(selectTransferringScores);
   const byteSize = useSelector(selectDownloadedByteSize);
   const isEmpty = scores.length === 0 && transferringScores.length === 0;
+  // The score outlasts `isConfirming`, so that the dialog keeps its text while it fades out.
+  const [removal, setRemoval] = useState({ score: null, isConfirming: false });
 
+  const renderRow = (score) => (
+    <DownloadRow score={score} onRemove={() => setRemoval({ score, isConfirming: true })} />
+  );
   const listHeader = (
     <View style={styles.header}>
       <BannerCard>
@@ -45,18 +52,27 @@ export function DownloadsScreen() {
   );
 
   return (
-    <Screen header={<ScreenHeader title="Downloads" />} isScrollable={isEmpty}>
-      {isEmpty ? (
-        <EmptyState
-          icon="arrow-down"
-          title="No downloads yet"
-          message="Open a score and tap the download button to practise it without a connection."
-          action={{ label: "Browse scores", onPress: () => router.dismissTo("/") }}
+    <>
+      <Screen header={<ScreenHeader title="Downloads" />} isScrollable={isEmpty}>
+        {isEmpty ? (
+          <EmptyState
+            icon="arrow-down"
+            title="No downloads yet"
+            message="Open a score and tap the download button to practise it without a connection."
+            action={{ label: "Browse scores", onPress: () => router.dismissTo("/") }}
+          />
+        ) : (
+          <ScoreList scores={scores} renderRow={renderRow} ListHeaderComponent={listHeader} />
+        )}
+      </Screen>
+      {removal.score && (
+        <RemoveDownloadDialog
+          score={removal.score}
+          isVisible={removal.isConfirming}
+          onClose={() => setRemoval({ ...removal, isConfirming: false })}
         />
-      ) : (
-        <ScoreList scores={scores} RowComponent={DownloadRow} ListHeaderComponent={listHeader} />
       )}
-    </Screen>
+    </>
   );
 }
 

@@ -36,7 +36,7 @@ export function ScoreDetailScreen() {
         label="Practise"
         icon="play"
         style={styles.practise}
-        onPress={() => router.push(`/practice/${score.id}`)}
+        onPress={() => router.navigate(`/practice/${score.id}`)}
       />
     </View>
   );

@@ -1,7 +1,9 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import { createFakeServices } from "@test/createFakeServices";
+import { FakeApiError } from "@test/fakes/server";
 import { createScore, serveScores } from "@test/fixtures/scores";
-import { advanceTime, renderScreen } from "@test/renderScreen";
+import { pressControl } from "@test/interactions";
+import { renderScreen } from "@test/renderScreen";
 import { DownloadsScreen } from "./DownloadsScreen";
 import { FavouritesScreen } from "./FavouritesScreen";
 import { ScoreDetailScreen } from "./ScoreDetailScreen";
@@ -18,15 +20,10 @@ async function renderDetail(existingServices) {
   });
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
-
 /** Presses `buttonName` on Score detail, closes the app, and returns the phone's services. */
 async function pressAndCloseApp(buttonName) {
   const { services, unmount } = await renderDetail();
-  await pressButton(buttonName);
+  await pressControl(buttonName);
   unmount();
   return services;
 }
@@ -37,7 +34,7 @@ const getPageUri = (pageNumber) =>
 test("opens Practice for the score", async () => {
   await renderDetail();
 
-  await pressButton("Practise");
+  await pressControl("Practise");
 
   expect(screen).toHavePathname("/practice/jasmine-flower");
 });
@@ -45,7 +42,7 @@ test("opens Practice for the score", async () => {
 test("turns to the next page", async () => {
   await renderDetail();
 
-  await pressButton("Next page");
+  await pressControl("Next page");
 
   expect(getPageUri(2)).toBe("https://api.test/images/jasmine-flower-2.png");
 });
@@ -78,12 +75,24 @@ test("shows an offline favourite's details and says why it has no pages", async 
   expect(screen.getByText("The pages aren’t downloaded")).toBeOnTheScreen();
 });
 
+test("says so at once when the server is known to be unreachable", async () => {
+  const services = await pressAndCloseApp("Add Jasmine Flower to favourites");
+  services.server.setRoute("GET /scores/:id", () => new Promise(() => {}));
+  services.server.setRoute("GET /scores", () => {
+    throw new FakeApiError(503, "service_unavailable");
+  });
+
+  await renderDetail(services);
+
+  expect(screen.getByText("The pages aren’t downloaded")).toBeOnTheScreen();
+});
+
 test("completes a failed download on retry", async () => {
   const { services } = await renderDetail();
   services.files.beforeDownload = jest.fn().mockRejectedValueOnce(new Error("connection reset"));
-  await pressButton("Download for offline");
+  await pressControl("Download for offline");
 
-  await pressButton("Retry download");
+  await pressControl("Retry download");
 
   expect(screen.getByRole("button", { name: "Remove download" })).toBeOnTheScreen();
 });
@@ -100,8 +109,8 @@ test("removes a download from the Downloads screen after confirmation", async ()
   const services = await pressAndCloseApp("Download for offline");
   await renderScreen(DownloadsScreen, { route: "downloads", services });
 
-  await pressButton("Remove the download of Jasmine Flower");
-  await pressButton("Remove");
+  await pressControl("Remove the download of Jasmine Flower");
+  await pressControl("Remove");
 
   expect(screen.getByText("No downloads yet")).toBeOnTheScreen();
 });

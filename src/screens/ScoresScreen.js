@@ -1,6 +1,8 @@
-import { useState } from "react";
+import { useScrollToTop } from "expo-router";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
 import { ErrorState } from "@/components/ErrorState";
 import { Notice } from "@/components/Notice";
 import { ContinuePractisingCard } from "@/components/practice/ContinuePractisingCard";
@@ -13,10 +15,12 @@ import { SearchField } from "@/components/scores/SearchField";
 import { useScoreResults } from "@/components/scores/useScoreResults";
 import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/ScreenHeader";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { spacing } from "@/theme";
 
 const SEARCH_DEBOUNCE_MS = 300;
+const OFFLINE_MESSAGE = "You’re offline. Showing downloads and favourites.";
 
 export function ScoresScreen() {
   const [searchText, setSearchText] = useState("");
@@ -25,6 +29,21 @@ export function ScoresScreen() {
   const results = useScoreResults({ query, filters });
   const hasQuery = query !== "";
   const hasFilters = hasActiveFilters(filters);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  useAnnouncement(results.status === "offline" && OFFLINE_MESSAGE);
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await results.reload();
+    setIsRefreshing(false);
+  }
+
+  function handleEndReached() {
+    // After a failure only the footer's button retries, since this event repeats on each render.
+    if (!results.hasPageError) results.loadMore?.();
+  }
 
   function clearSearch() {
     setSearchText("");
@@ -39,9 +58,9 @@ export function ScoresScreen() {
       <NoScoresState
         isOffline={results.status === "offline"}
         hasQuery={hasQuery}
-        hasFilters={hasFilters}
+        filters={filters}
         onClear={clearSearch}
-        onReload={results.reload}
+        onReload={refreshList}
       />
     );
   }
@@ -56,10 +75,17 @@ export function ScoresScreen() {
 
   const header = (
     <View style={styles.header}>
-      <TabHeader title="Scores" />
-      {results.status === "offline" && (
-        <Notice icon="cloud-offline" message="You’re offline. Showing downloads and favourites." />
-      )}
+      <TabHeader title="Scores">
+        {hasFilters && (
+          <Chip
+            icon="close"
+            label="Clear"
+            aria-label="Clear filters"
+            onPress={() => setFilters(EMPTY_FILTERS)}
+          />
+        )}
+      </TabHeader>
+      {results.status === "offline" && <Notice icon="cloud-offline" message={OFFLINE_MESSAGE} />}
       <SearchField value={searchText} onChange={setSearchText} />
       <FilterBar filters={filters} onChange={setFilters} />
       {results.status === "slow" && (
@@ -76,11 +102,14 @@ export function ScoresScreen() {
   return (
     <Screen isScrollable={false}>
       <ScoreList
+        ref={listRef}
         scores={results.scores}
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={renderFooter()}
-        onEndReached={() => results.loadMore?.()}
+        refreshing={isRefreshing}
+        onRefresh={refreshList}
+        onEndReached={handleEndReached}
         onEndReachedThreshold={1}
       />
     </Screen>

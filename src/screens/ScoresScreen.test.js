@@ -1,8 +1,11 @@
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { RefreshControl } from "react-native";
 import { downloadScore } from "@/store/downloadThunks";
 import { createFakeServices } from "@test/createFakeServices";
 import { FakeApiError } from "@test/fakes/server";
 import { createScore, serveScores } from "@test/fixtures/scores";
+import { pressControl } from "@test/interactions";
 import { advanceTime, renderScreen } from "@test/renderScreen";
 import { ScoresScreen } from "./ScoresScreen";
 
@@ -37,11 +40,6 @@ async function typeQuery(text) {
   await advanceTime();
 }
 
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 async function setIsConnected(services, isConnected) {
   act(() => services.network.setIsConnected(isConnected));
   await advanceTime();
@@ -50,9 +48,21 @@ async function setIsConnected(services, isConnected) {
 test("opens a score when its row is pressed", async () => {
   await renderLibrary();
 
-  await pressControl("button", /^Spring River,/);
+  await pressControl(/^Spring River,/);
 
   expect(screen).toHavePathname("/scores/spring-river");
+});
+
+test("opens a score once after a double tap", async () => {
+  await renderLibrary();
+  const row = screen.getByRole("button", { name: /^Spring River,/ });
+  fireEvent.press(row);
+  fireEvent.press(row);
+  await advanceTime();
+
+  act(() => router.back());
+
+  expect(screen).toHavePathname("/");
 });
 
 test("sends one search after typing pauses for 300 ms", async () => {
@@ -98,38 +108,38 @@ test("says when no score matches", async () => {
 test("filters by several levels at once", async () => {
   await renderLibrary();
 
-  await pressControl("button", "Level");
-  await pressControl("checkbox", "Level 2");
-  await pressControl("checkbox", "Level 3");
-  await pressControl("button", "Show scores");
+  await pressControl("Level");
+  await pressControl("Level 2", "checkbox");
+  await pressControl("Level 3", "checkbox");
+  await pressControl("Show scores");
 
   expect(getListedTitles()).toEqual(["Largo", "Spring River"]);
 });
 
 test("lists every score again when the filters are cleared", async () => {
   await renderLibrary();
-  await pressControl("checkbox", "Modern");
+  await pressControl("Modern", "checkbox");
   expect(getListedTitles()).toEqual(["Largo"]);
 
-  await pressControl("button", "Clear filters");
+  await pressControl("Clear filters");
 
   expect(getListedTitles()).toHaveLength(3);
 });
 
 test("keeps a favourite after a restart", async () => {
   const { services, unmount } = await renderLibrary();
-  await pressControl("button", "Add Largo to favourites");
+  await pressControl("Add Largo to favourites");
   unmount();
 
   await renderScreen(ScoresScreen, { services });
-  await pressControl("checkbox", "Favourites");
+  await pressControl("Favourites", "checkbox");
 
   expect(getListedTitles()).toEqual(["Largo"]);
 });
 
 test("lists only downloads and favourites under a banner when offline", async () => {
   const { services, store } = await renderLibrary();
-  await pressControl("button", "Add Largo to favourites");
+  await pressControl("Add Largo to favourites");
   await act(() => store.dispatch(downloadScore(spring)));
 
   await setIsConnected(services, false);
@@ -140,8 +150,8 @@ test("lists only downloads and favourites under a banner when offline", async ()
 
 test("ignores case and accents when searching offline", async () => {
   const { services } = await renderLibrary();
-  await pressControl("button", "Add Largo to favourites");
-  await pressControl("button", "Add Spring River to favourites");
+  await pressControl("Add Largo to favourites");
+  await pressControl("Add Spring River to favourites");
   await setIsConnected(services, false);
 
   await typeQuery("DVORAK");
@@ -162,7 +172,7 @@ test("returns to the whole library when an unreachable server recovers", async (
 
 test("shows saved scores while the server is slow to answer", async () => {
   const { services, unmount } = await renderLibrary();
-  await pressControl("button", "Add Largo to favourites");
+  await pressControl("Add Largo to favourites");
   unmount();
   services.server.setRoute("GET /scores", () => new Promise(() => {}));
 
@@ -180,7 +190,35 @@ test("loads the library on retry after a server error", async () => {
   );
   serveScores(services.server, [jasmine]);
 
-  await pressControl("button", "Try again");
+  await pressControl("Try again");
 
   expect(getListedTitles()).toEqual(["Jasmine Flower"]);
+});
+
+test("lists a newly published score after a pull to refresh", async () => {
+  const { services } = await renderLibrary(({ server }) => serveScores(server, [jasmine]));
+  serveScores(services.server, [jasmine, spring]);
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+  await advanceTime();
+
+  expect(getListedTitles()).toEqual(["Jasmine Flower", "Spring River"]);
+});
+
+test("requests a failed page again only when the learner asks", async () => {
+  const getNextPage = jest.fn(() => {
+    throw new FakeApiError(429, "rate_limited");
+  });
+  await renderLibrary(({ server }) =>
+    server.setRoute("GET /scores", ({ query }) =>
+      query.cursor ? getNextPage() : { items: [jasmine], nextCursor: "2" },
+    ),
+  );
+  for (let step = 0; step < 5; step += 1) await advanceTime();
+  expect(getNextPage).toHaveBeenCalledTimes(1);
+  getNextPage.mockReturnValue({ items: [spring], nextCursor: null });
+
+  await pressControl("Load more scores");
+
+  expect(getListedTitles()).toEqual(["Jasmine Flower", "Spring River"]);
 });

@@ -1,8 +1,10 @@
 import { sendApiQuery } from "@/api/baseQuery";
+import { createScoreRequest } from "@/api/scoresApi";
 import { deleteCachedScore, upsertCachedScore } from "@/database/savedScoresRepository";
 import { getScoreSummary } from "@/helpers/scoreSummary";
+import { createOperationQueue } from "./operationQueue";
 import {
-  selectDownloads,
+  selectDownload,
   selectTransfers,
   setDownloads,
   setSummaries,
@@ -13,48 +15,35 @@ import {
 import {
   deleteUnusedScoreFiles,
   downloadScoreFiles,
+  hasFreeSpace,
   listScoreIdsWithFiles,
   StorageFullError,
 } from "./scoreFiles";
 import { showStorageFailure } from "./toastSlice";
 
-/** The running file operation of each score id, as `{ controller, completion }`. A score has one at most. */
-const runningOperations = new Map();
+// Keyed by score id, so that no operation deletes the files that another is writing.
+const { enqueueOperation, abortOperations } = createOperationQueue();
 
-function runExclusively(scoreId, operation) {
-  const controller = new AbortController();
-  const completion = operation(controller.signal).finally(() => runningOperations.delete(scoreId));
-  runningOperations.set(scoreId, { controller, completion });
-  return completion;
-}
-
-function getFailureCode(error) {
-  if (
-    error instanceof StorageFullError ||
-    /no space|disk is full|ENOSPC|out of space/i.test(error.message)
-  ) {
-    return "storage_full";
-  }
-  return error.code === "score_not_found" ? error.code : "connection_lost";
+/** Native error messages are localised, so a full disk is recognised by its free space. */
+async function getFailureCode(error, files) {
+  if (error instanceof StorageFullError || !(await hasFreeSpace(files))) return "storage_full";
+  if (error.code === "score_not_found") return error.code;
+  return error.status && !error.isUnreachable ? "server_error" : "connection_lost";
 }
 
 /** The row is written after every file is complete, so a score is either listed and whole, or absent. */
 function transferScore(scoreId, { signal, onProgress }) {
   return async (dispatch, getState, services) => {
-    const request = { url: `/scores/${encodeURIComponent(scoreId)}` };
-    const { data: score, error } = await sendApiQuery(request, {
-      signal,
-      dispatch,
-      getState,
-      extra: services,
-    });
+    const queryContext = { signal, dispatch, getState, extra: services };
+    const { data: score, error } = await sendApiQuery(createScoreRequest(scoreId), queryContext);
     if (error) throw error;
 
     const cachedScore = {
       scoreId,
       ...(await downloadScoreFiles(services, score, { signal, onProgress })),
       scoreUpdatedAt: score.updatedAt,
-      downloadedAt: services.clock.getNow().toISOString(),
+      downloadedAt:
+        selectDownload(getState(), scoreId)?.downloadedAt ?? services.clock.getNow().toISOString(),
     };
     const summary = getScoreSummary(score);
     await upsertCachedScore(services.database, { cachedScore, score, summary });
@@ -66,28 +55,33 @@ function transferScore(scoreId, { signal, onProgress }) {
 function deleteUnusedFiles(scoreId) {
   return (dispatch, getState, { files }) =>
     // A file that cannot be deleted now is deleted at the next start.
-    deleteUnusedScoreFiles(files, scoreId, selectDownloads(getState())[scoreId]).catch(() => {});
+    deleteUnusedScoreFiles(files, scoreId, selectDownload(getState(), scoreId)).catch(() => {});
 }
 
-/** Resolves to true when the score is stored. A failure stays in the score's transfer until a retry or cancel. */
+/**
+ * Resolves to "stored", "failed", "cancelled", or "duplicate" when the score is downloading already.
+ * A failure stays in the score's transfer until a retry or a cancellation.
+ */
 export function downloadScore(summary) {
   const scoreId = summary.id;
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { files }) => {
     const transfer = selectTransfers(getState())[scoreId];
-    if (transfer && !transfer.failure) return false;
-    const onProgress = (progress) => dispatch(setTransfer({ scoreId, progress }));
+    if (transfer && !transfer.failure) return "duplicate";
     dispatch(setSummaries([getScoreSummary(summary)]));
-    onProgress(0);
+    dispatch(setTransfer({ scoreId, progress: 0 }));
 
-    await runningOperations.get(scoreId)?.completion;
-    return runExclusively(scoreId, async (signal) => {
+    return enqueueOperation(scoreId, async (signal) => {
+      // After a cancellation the transfer is absent, or belongs to a later download.
+      const dispatchUnlessAborted = (action) => signal.aborted || dispatch(action);
+      const onProgress = (progress) => dispatchUnlessAborted(setTransfer({ scoreId, progress }));
       try {
         await dispatch(transferScore(scoreId, { signal, onProgress }));
-        dispatch(unsetTransfer(scoreId));
-        return true;
+        dispatchUnlessAborted(unsetTransfer(scoreId));
+        return "stored";
       } catch (error) {
-        if (!signal.aborted) dispatch(setTransfer({ scoreId, failure: getFailureCode(error) }));
-        return false;
+        const failure = await getFailureCode(error, files);
+        dispatchUnlessAborted(setTransfer({ scoreId, failure }));
+        return signal.aborted ? "cancelled" : "failed";
       } finally {
         await dispatch(deleteUnusedFiles(scoreId));
       }
@@ -95,31 +89,29 @@ export function downloadScore(summary) {
   };
 }
 
-/** Replaces a download with the current version. After a failure the old copy stays, and the next refresh retries. */
-export function updateDownload(scoreId) {
-  return async (dispatch, getState) => {
-    if (runningOperations.has(scoreId) || !selectDownloads(getState())[scoreId]) return;
-    await runExclusively(scoreId, async (signal) => {
+/** Replaces a download that differs from `summary`. After a failure the old copy stays, and the next refresh retries. */
+export function updateDownload({ id: scoreId, updatedAt }) {
+  return (dispatch, getState) =>
+    enqueueOperation(scoreId, async (signal) => {
+      const download = selectDownload(getState(), scoreId);
+      if (!download || download.scoreUpdatedAt === updatedAt) return;
       await dispatch(transferScore(scoreId, { signal, onProgress: () => {} })).catch(() => {});
       await dispatch(deleteUnusedFiles(scoreId));
     });
-  };
 }
 
-/** Stops a running transfer, or dismisses a failed one. */
+/** Stops a running or waiting transfer, or dismisses a failed one. */
 export function cancelDownload(scoreId) {
-  return async (dispatch) => {
-    const operation = runningOperations.get(scoreId);
-    operation?.controller.abort();
-    await operation?.completion;
+  return (dispatch) => {
+    abortOperations(scoreId);
     dispatch(unsetTransfer(scoreId));
   };
 }
 
 export function removeDownload(scoreId) {
-  return async (dispatch, getState, { database }) => {
-    await dispatch(cancelDownload(scoreId));
-    await runExclusively(scoreId, async () => {
+  return (dispatch, getState, { database }) => {
+    dispatch(cancelDownload(scoreId));
+    return enqueueOperation(scoreId, async () => {
       try {
         await deleteCachedScore(database, scoreId);
         dispatch(unsetDownload(scoreId));
@@ -135,8 +127,7 @@ export function removeDownload(scoreId) {
 export function deleteAbandonedFiles() {
   return async (dispatch, getState, { files }) => {
     for (const scoreId of await listScoreIdsWithFiles(files)) {
-      if (!runningOperations.has(scoreId))
-        await runExclusively(scoreId, () => dispatch(deleteUnusedFiles(scoreId)));
+      await enqueueOperation(scoreId, () => dispatch(deleteUnusedFiles(scoreId)));
     }
   };
 }

@@ -10,7 +10,6 @@ import { selectIsOnline } from "./connectivitySlice";
 import { deleteAbandonedFiles, updateDownload } from "./downloadThunks";
 import { removeRecord, saveRecord } from "./recordsSlice";
 import {
-  selectDownloads,
   selectFavourites,
   selectSavedScoreIds,
   selectSummaries,
@@ -64,10 +63,7 @@ function refreshScores(scoreIds) {
       );
       if (changedSummaries.length > 0) await dispatch(saveSummaries(changedSummaries));
 
-      for (const { id, updatedAt } of summaries) {
-        const download = selectDownloads(getState())[id];
-        if (download && download.scoreUpdatedAt !== updatedAt) await dispatch(updateDownload(id));
-      }
+      for (const summary of summaries) await dispatch(updateDownload(summary));
     }
   };
 }

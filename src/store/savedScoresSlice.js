@@ -26,13 +26,15 @@ export const savedScoresSlice = createSlice({
   selectors: {
     selectSummaries: (state) => state.summaries,
     selectDownloads: (state) => state.downloads,
+    selectDownload: (state, scoreId) => state.downloads[scoreId],
     selectTransfers: (state) => state.transfers,
   },
 });
 
 export const { setSummaries, setDownloads, unsetDownload, setTransfer, unsetTransfer } =
   savedScoresSlice.actions;
-export const { selectSummaries, selectDownloads, selectTransfers } = savedScoresSlice.selectors;
+export const { selectSummaries, selectDownloads, selectDownload, selectTransfers } =
+  savedScoresSlice.selectors;
 
 export const selectFavourites = (state) => selectRecordsById(state, "favourite");
 

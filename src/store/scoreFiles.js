@@ -10,8 +10,18 @@ const getScoreDirectory = (scoreId) => `${SCORES_DIRECTORY}/${scoreId}`;
 const getLocalPath = (scoreId, imageUrl) =>
   `${getScoreDirectory(scoreId)}/${imageUrl.split("/").pop()}`;
 
+/** Resolves to true when `byteCount` more bytes fit beside the reserve. */
+export async function hasFreeSpace(files, byteCount = 0) {
+  return (await files.getFreeByteCount()) >= byteCount + RESERVED_BYTE_COUNT;
+}
+
+function throwIfAborted(signal) {
+  if (signal.aborted) throw new Error("The download was cancelled");
+}
+
 /** Downloads one file, and aborts when `signal` does or when no data arrives for 15 seconds. */
 async function downloadWithTimeout(files, { url, path, signal, onProgress }) {
+  throwIfAborted(signal);
   const controller = new AbortController();
   const abortDownload = () => controller.abort();
   let timeoutId = setTimeout(abortDownload, REQUEST_TIMEOUT_MS);
@@ -39,16 +49,12 @@ async function downloadWithTimeout(files, { url, path, signal, onProgress }) {
  */
 export async function downloadScoreFiles({ files, apiBaseUrl }, score, { signal, onProgress }) {
   const pageByteCount = score.pages.reduce((total, page) => total + page.byteSize, 0);
-  const freeByteCount = await files.getFreeByteCount();
-  if (freeByteCount < pageByteCount + RESERVED_BYTE_COUNT) {
-    throw new StorageFullError(
-      `Score ${score.id} needs ${pageByteCount} bytes, ${freeByteCount} are free`,
-    );
+  if (!(await hasFreeSpace(files, pageByteCount))) {
+    throw new StorageFullError(`The ${pageByteCount} bytes of score ${score.id} do not fit`);
   }
 
   let completedByteCount = 0;
   async function downloadImage(imageUrl, expectedByteSize) {
-    if (signal.aborted) throw new Error(`The download of score ${score.id} was cancelled`);
     const path = getLocalPath(score.id, imageUrl);
     if ((await files.getFileSize(path)) === null) {
       await downloadWithTimeout(files, {
@@ -72,6 +78,7 @@ export async function downloadScoreFiles({ files, apiBaseUrl }, score, { signal,
     localPaths.push(await downloadImage(imageUrl, score.pages[index].byteSize));
   }
   const coverPath = await downloadImage(score.coverImageUrl);
+  throwIfAborted(signal);
   return { localPaths, coverPath, byteSize: completedByteCount };
 }
 

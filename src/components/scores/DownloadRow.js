@@ -1,15 +1,13 @@
-import { useState } from "react";
+import { useSelector } from "react-redux";
 import { formatByteSize, formatCount } from "@/helpers/format";
 import { joinDetails } from "@/helpers/scoreSummary";
+import { selectDownload } from "@/store/savedScoresSlice";
 import { colors } from "@/theme";
 import { Text } from "../Text";
-import { RemoveDownloadDialog } from "./RemoveDownloadDialog";
 import { ScoreCard } from "./ScoreCard";
-import { useDownload } from "./useDownload";
 
-export function DownloadRow({ score }) {
-  const { download } = useDownload(score);
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+export function DownloadRow({ score, onRemove }) {
+  const download = useSelector((state) => selectDownload(state, score.id));
   if (!download) return null;
 
   const details = joinDetails(
@@ -19,20 +17,13 @@ export function DownloadRow({ score }) {
   const action = {
     icon: "trash-outline",
     label: `Remove the download of ${score.title}`,
-    onPress: () => setIsConfirmingRemoval(true),
+    onPress: onRemove,
   };
   return (
-    <>
-      <ScoreCard score={score} statusLabel={details} action={action}>
-        <Text variant="captionBold" color={colors.primary.onTint}>
-          {details}
-        </Text>
-      </ScoreCard>
-      <RemoveDownloadDialog
-        score={score}
-        isVisible={isConfirmingRemoval}
-        onClose={() => setIsConfirmingRemoval(false)}
-      />
-    </>
+    <ScoreCard score={score} statusLabel={details} action={action}>
+      <Text variant="captionBold" color={colors.primary.onTint}>
+        {details}
+      </Text>
+    </ScoreCard>
   );
 }

@@ -1,21 +1,14 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
 import { ERA_LABELS } from "@/helpers/scoreSummary";
 import { Chip, ChipRow } from "../Chip";
 import { FilterSheet } from "./FilterSheet";
-import { DIFFICULTY_OPTIONS, EMPTY_FILTERS, hasActiveFilters, KEY_OPTIONS } from "./scoreFilters";
+import { DIFFICULTY_OPTIONS, KEY_OPTIONS } from "./scoreFilters";
 
 export function FilterBar({ filters, onChange }) {
   const updateFilters = (changes) => onChange({ ...filters, ...changes });
   return (
     <ChipRow>
-      {hasActiveFilters(filters) && (
-        <Chip
-          icon="close"
-          label="Clear"
-          aria-label="Clear filters"
-          onPress={() => onChange(EMPTY_FILTERS)}
-        />
-      )}
       <MultipleChoiceChip
         name="Level"
         icon="stats-chart"
@@ -57,13 +50,19 @@ export function FilterBar({ filters, onChange }) {
 
 function MultipleChoiceChip({ name, values, ...sheetProps }) {
   const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       <Chip
         label={`${name} ${values.join(", ")}`.trim()}
         trailingIcon="chevron-down"
         isSelected={values.length > 0}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <FilterSheet
         title={name}

@@ -27,6 +27,7 @@ export function FilterSheet({ options, values, onChange, ...sheetProps }) {
               key={value}
               role="checkbox"
               aria-label={label}
+              accessibilityHint={description}
               aria-checked={isChecked}
               onPress={() => toggleValue(value)}
               style={({ pressed }) => [styles.option, pressed && styles.pressed]}

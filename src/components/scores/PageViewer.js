@@ -3,10 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { fitContainer, Gallery } from "react-native-zoom-toolkit";
 import { colors, spacing } from "@/theme";
 import { useBottomInset } from "../navigation/useBottomInset";
-import { PageImage } from "./PageImage";
+import { formatPageLabel, PageBitmap, PageFailure } from "./PageImage";
 import { PageStepper } from "./PageStepper";
+import { usePageFailures } from "./usePageFailures";
 
-const MAX_ZOOM = 5;
+// A double tap zooms straight to this scale.
+const MAX_ZOOM = 3;
 // Pages are decoded at full resolution, so only the current one and its neighbours are mounted.
 const MOUNTED_PAGE_COUNT = 3;
 
@@ -15,12 +17,28 @@ export function PageViewer({ score, pageUris, initialIndex }) {
   const galleryRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [size, setSize] = useState({ width: 0, height: 0 });
+  const { failedUris, addFailure, clearFailures } = usePageFailures();
   const bottomInset = useBottomInset();
   const pageCount = score.pages.length;
 
   function showPage(index) {
     setPageIndex(index);
     galleryRef.current.setIndex(index);
+  }
+
+  function renderPage(page, index) {
+    const pageSize = fitContainer(page.width / page.height, size);
+    if (failedUris.includes(pageUris[index])) return <View style={pageSize} />;
+    return (
+      <View aria-hidden={index !== pageIndex}>
+        <PageBitmap
+          uri={pageUris[index]}
+          label={formatPageLabel(score, index)}
+          onError={addFailure}
+          style={pageSize}
+        />
+      </View>
+    );
   }
 
   return (
@@ -34,14 +52,11 @@ export function PageViewer({ score, pageUris, initialIndex }) {
           windowSize={MOUNTED_PAGE_COUNT}
           tapOnEdgeToItem={false}
           onIndexChange={setPageIndex}
-          renderItem={(page, index) => (
-            <PageImage
-              uri={pageUris[index]}
-              label={`${score.title}, page ${index + 1} of ${pageCount}`}
-              style={fitContainer(page.width / page.height, size)}
-            />
-          )}
+          renderItem={renderPage}
         />
+        {failedUris.includes(pageUris[pageIndex]) && (
+          <PageFailure onRetry={clearFailures} style={StyleSheet.absoluteFill} />
+        )}
       </View>
       {pageCount > 1 && (
         <PageStepper

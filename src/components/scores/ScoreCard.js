@@ -15,14 +15,12 @@ export function ScoreCard({ score, statusLabel, action, children }) {
     <View>
       <PressableCard
         label={`${score.title}, ${score.composer}, ${statusLabel}`}
-        onPress={() => router.push(`/scores/${score.id}`)}
+        onPress={() => router.navigate(`/scores/${score.id}`)}
         contentStyle={styles.content}
       >
         <ScoreCover score={score} />
         <View style={styles.text}>
-          <Text variant="bodyBold" numberOfLines={3}>
-            {score.title}
-          </Text>
+          <Text variant="bodyBold">{score.title}</Text>
           <Text variant="caption" color={colors.textSecondary} numberOfLines={2}>
             {joinDetails(score.titleChinese, score.composer)}
           </Text>

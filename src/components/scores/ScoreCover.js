@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { useResolveUrl } from "@/hooks/useResolveUrl";
 import { useServices } from "@/hooks/useServices";
-import { selectDownloads } from "@/store/savedScoresSlice";
+import { selectDownload } from "@/store/savedScoresSlice";
 import { colors } from "@/theme";
 import { Icon } from "../Icon";
 
@@ -11,7 +11,7 @@ import { Icon } from "../Icon";
 export function ScoreCover({ score, size = 64 }) {
   const { files } = useServices();
   const resolveUrl = useResolveUrl();
-  const coverPath = useSelector((state) => selectDownloads(state)[score.id]?.coverPath);
+  const coverPath = useSelector((state) => selectDownload(state, score.id)?.coverPath);
   const uri = coverPath ? files.getUri(coverPath) : resolveUrl(score.coverImageUrl);
 
   return (

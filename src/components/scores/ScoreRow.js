@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { joinDetails } from "@/helpers/scoreSummary";
-import { selectDownloads } from "@/store/savedScoresSlice";
+import { selectDownload } from "@/store/savedScoresSlice";
 import { colors, spacing } from "@/theme";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
@@ -11,7 +11,7 @@ import { useFavourite } from "./useFavourite";
 
 export function ScoreRow({ score }) {
   const favouriteAction = useFavourite(score);
-  const isDownloaded = useSelector((state) => Boolean(selectDownloads(state)[score.id]));
+  const isDownloaded = useSelector((state) => Boolean(selectDownload(state, score.id)));
   const details = joinDetails(`Level ${score.difficulty}`, `Key ${score.key}`);
 
   return (

@@ -1,9 +1,10 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { listPageItems } from "@/api/paging";
 import { useGetScoresInfiniteQuery } from "@/api/scoresApi";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { createScoreSearch } from "@/search/scoreSearch";
+import { probeServer } from "@/store/connectivityMonitor";
 import { selectIsOnline } from "@/store/connectivitySlice";
 import { selectDownloads, selectFavourites, selectSavedScores } from "@/store/savedScoresSlice";
 
@@ -27,8 +28,10 @@ function useSavedScoreResults({ query, filters, isEnabled }) {
  * while the server is slow. `status` is "ready", "loading", "slow", "offline" or "error".
  */
 export function useScoreResults({ query, filters }) {
+  const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const isSavedOnly = filters.isFavourite || filters.isDownloaded;
+  const isSkipped = !isOnline || isSavedOnly;
   // Each set of parameters has its own cache entry, so a late response cannot replace a newer one.
   const request = useGetScoresInfiniteQuery(
     {
@@ -37,29 +40,31 @@ export function useScoreResults({ query, filters }) {
       key: filters.keys,
       era: filters.era ?? undefined,
     },
-    { skip: !isOnline || isSavedOnly },
+    { skip: isSkipped },
   );
   const isAwaitingResults = request.isFetching && !request.currentData;
   const isSlow = useDebouncedValue(isAwaitingResults, SLOW_RESPONSE_MS, false) && isAwaitingResults;
-  const isLocal = !isOnline || isSavedOnly || isSlow;
-  const savedScores = useSavedScoreResults({ query, filters, isEnabled: isLocal });
+  const savedScores = useSavedScoreResults({ query, filters, isEnabled: isSkipped || isSlow });
+  const reload = () => (isSkipped ? dispatch(probeServer()) : request.refetch());
 
-  if (!isOnline) return { status: "offline", scores: savedScores };
-  if (isSavedOnly) return { status: "ready", scores: savedScores };
-  if (isSlow) return { status: savedScores.length > 0 ? "slow" : "loading", scores: savedScores };
+  if (!isOnline) return { status: "offline", scores: savedScores, reload };
+  if (isSavedOnly) return { status: "ready", scores: savedScores, reload };
+  if (isSlow)
+    return { status: savedScores.length > 0 ? "slow" : "loading", scores: savedScores, reload };
   if (request.isError && !request.currentData) {
-    return { status: "error", scores: [], error: request.error, reload: request.refetch };
+    return { status: "error", scores: [], error: request.error, reload };
   }
 
   // `data` holds the previous results until the new ones arrive.
   const scores = listPageItems(request.data) ?? [];
   const canLoadMore = request.hasNextPage && !request.isFetching;
+  const hasPageError = request.isError && canLoadMore;
   return {
     status: isAwaitingResults && scores.length === 0 ? "loading" : "ready",
     scores,
-    reload: request.refetch,
+    reload,
     isLoadingMore: request.isFetchingNextPage,
-    hasPageError: request.isError && canLoadMore,
+    hasPageError,
     loadMore: canLoadMore ? request.fetchNextPage : undefined,
   };
 }
