@@ -1,6 +1,7 @@
 import { fileURLToPath } from "node:url";
 import autoload from "@fastify/autoload";
 import Fastify from "fastify";
+import { createLoggingOptions } from "./http/logging.js";
 import { sendError } from "./plugins/errors.js";
 
 const BODY_LIMIT_BYTES = 256 * 1024;
@@ -9,11 +10,13 @@ const REQUEST_TIMEOUT_MS = 30_000;
 /** Builds the API from its dependencies. The caller listens, and ends `pool` after `app.close()`. */
 export async function buildApp({ config, pool, clock, paymentProcessor, mailer }) {
   const app = Fastify({
-    logger: config.logger && { ...config.logger, serializers: { req: serializeRequest } },
+    ...createLoggingOptions(config.logger),
     trustProxy: config.trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
+    // During shutdown, a request on an open connection is still served.
+    return503OnClosing: false,
   });
   app.decorate("config", config);
   app.decorate("pool", pool);
@@ -33,9 +36,4 @@ export async function buildApp({ config, pool, clock, paymentProcessor, mailer }
 
 function resolveDirectory(name) {
   return fileURLToPath(new URL(name, import.meta.url));
-}
-
-/** Omits the query string, which can hold tokens and search text. */
-function serializeRequest(request) {
-  return { method: request.method, path: request.url.split("?")[0] };
 }

@@ -1,15 +1,19 @@
+import { isIP } from "node:net";
 import envSchema from "env-schema";
 
-const HTTPS_URL = { type: "string", pattern: "^https://[^\\s/]+" };
+const HTTPS_URL = { type: "string", pattern: "^https://[^\\s/?#]+[^\\s?#]*$" };
 const NON_EMPTY_TEXT = { type: "string", minLength: 1 };
+const NAMED_PROXY_RANGES = ["loopback", "linklocal", "uniquelocal"];
 
 const SETTING_SCHEMAS = {
   DATABASE_URL: { type: "string", pattern: "^postgres(ql)?://" },
   DATABASE_POOL_SIZE: { type: "integer", minimum: 2, maximum: 200, default: 10 },
+  DATABASE_STATEMENT_TIMEOUT_MS: { type: "integer", minimum: 100, maximum: 600_000, default: 5000 },
   HOST: { ...NON_EMPTY_TEXT, default: "0.0.0.0" },
   PORT: { type: "integer", minimum: 0, maximum: 65535, default: 3000 },
   LOG_LEVEL: { enum: ["fatal", "error", "warn", "info", "debug", "silent"], default: "info" },
-  TRUSTED_PROXIES: { type: "string", default: "" },
+  // Required: without it, every client shares the HTTPS proxy's address and its rate limits.
+  TRUSTED_PROXIES: NON_EMPTY_TEXT,
   PUBLIC_URL: HTTPS_URL,
   COOKIE_SECRET: { type: "string", minLength: 32 },
   SMTP_URL: { type: "string", pattern: "^smtps?://" },
@@ -22,11 +26,14 @@ const SETTING_SCHEMAS = {
 
 export class ConfigError extends Error {}
 
-/** Validates the named environment variables. A setting without a default is required. */
+/** Validates the named environment variables. A blank one is unset, and required without a default. */
 export function readSettings(settingNames, environment = process.env) {
   const properties = Object.fromEntries(settingNames.map((name) => [name, SETTING_SCHEMAS[name]]));
+  const data = Object.fromEntries(
+    settingNames.map((name) => [name, environment[name]?.trim()]).filter(([, value]) => value),
+  );
   const missingNames = settingNames.filter(
-    (name) => !("default" in properties[name]) && !environment[name],
+    (name) => !("default" in properties[name] || data[name]),
   );
   if (missingNames.length > 0) {
     throw new ConfigError(
@@ -34,14 +41,24 @@ export function readSettings(settingNames, environment = process.env) {
     );
   }
   try {
-    return envSchema({
-      schema: { type: "object", properties },
-      data: environment,
-      env: false,
-    });
+    return envSchema({ schema: { type: "object", properties }, data, env: false });
   } catch (error) {
-    throw new ConfigError(`Invalid settings: ${error.message}`);
+    throw new ConfigError(`Invalid settings: ${error.message.replaceAll("env/", "")}`);
   }
+}
+
+function isProxyRange(text) {
+  const [, address, prefixLength = 1] = text.match(/^([^/]*)(?:\/(\d+))?$/) ?? [];
+  const maxPrefixLength = { 4: 32, 6: 128 }[isIP(address)];
+  return NAMED_PROXY_RANGES.includes(text) || (prefixLength > 0 && prefixLength <= maxPrefixLength);
+}
+
+function parseTrustedProxies(text) {
+  const ranges = text.split(",").map((range) => range.trim());
+  if (ranges.every(isProxyRange)) return ranges;
+  throw new ConfigError(
+    `Invalid settings: TRUSTED_PROXIES must list IP addresses, CIDR ranges or ${NAMED_PROXY_RANGES.join(", ")}, received ${text}`,
+  );
 }
 
 /** Returns the production configuration, or throws a ConfigError that names the missing or invalid settings. */
@@ -50,10 +67,11 @@ export function readConfig(environment = process.env) {
   return {
     databaseUrl: settings.DATABASE_URL,
     databasePoolSize: settings.DATABASE_POOL_SIZE,
+    statementTimeoutMs: settings.DATABASE_STATEMENT_TIMEOUT_MS,
     host: settings.HOST,
     port: settings.PORT,
     logger: { level: settings.LOG_LEVEL },
-    trustedProxies: settings.TRUSTED_PROXIES || false,
+    trustedProxies: parseTrustedProxies(settings.TRUSTED_PROXIES),
     publicUrl: removeTrailingSlash(settings.PUBLIC_URL),
     cookieSecret: settings.COOKIE_SECRET,
     oauthRedirectUris: ["yanzhu://oauth"],

@@ -3,6 +3,7 @@ import { buildApp } from "./app.js";
 import { exitWithError } from "./cli/runCommand.js";
 import { systemClock } from "./clock.js";
 import { readConfig } from "./config.js";
+import { assertDatabaseMigrated } from "./database/migrate.js";
 import { createPool } from "./database/pool.js";
 import { startJobWorker } from "./jobs/jobWorker.js";
 import { createSmtpMailer } from "./mailer.js";
@@ -14,6 +15,7 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 async function startServer() {
   const config = readConfig();
   const pool = createPool(config);
+  await assertDatabaseMigrated(pool);
   const app = await buildApp({
     config,
     pool,

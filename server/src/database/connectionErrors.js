@@ -4,14 +4,17 @@ const SOCKET_ERROR_CODES = new Set([
   "EPIPE",
   "ETIMEDOUT",
   "EHOSTUNREACH",
+  "ENETUNREACH",
   "ENOTFOUND",
   "EAI_AGAIN",
 ]);
-// SQLSTATE: connection exception, shutdown or start-up, too many connections.
-const UNAVAILABLE_SQLSTATE = /^(08...|57P0[123]|53300)$/;
+// SQLSTATE: connection exception, shutdown or start-up, too many connections, a read-only standby.
+const UNAVAILABLE_SQLSTATE = /^(0800.|57P0[123]|53300|25006)$/;
+// SQLSTATE: statement timeout, idle transaction timeout, deadlock.
+const ABORTED_SQLSTATES = new Set(["57014", "25P03", "40P01"]);
 // node-postgres raises these without a code.
 const CLIENT_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error|Query read timeout)/;
 
 /** Returns true when `error` means that PostgreSQL is unreachable, as opposed to a failed query. */
 export function isConnectionError(error) {
@@ -20,4 +23,9 @@ export function isConnectionError(error) {
     UNAVAILABLE_SQLSTATE.test(error.code) ||
     CLIENT_ERROR_MESSAGE.test(error.message)
   );
+}
+
+/** Returns true when a request that failed with `error` can succeed unchanged later. */
+export function isTransientDatabaseError(error) {
+  return isConnectionError(error) || ABORTED_SQLSTATES.has(error.code);
 }

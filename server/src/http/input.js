@@ -2,7 +2,7 @@ import { ApiError } from "./ApiError.js";
 import { createObjectSchema, UUID_SCHEMA } from "./schemas.js";
 
 export const ID_PARAMS_SCHEMA = createObjectSchema({ id: UUID_SCHEMA });
-export const INSTANT_SCHEMA = { type: "string", format: "date-time" };
+export const INSTANT_SCHEMA = { type: "string", format: "date-time", maxLength: 40 };
 /** An instant in a cursor, up to the year 2286. */
 export const EPOCH_MS_SCHEMA = { type: "integer", minimum: 0, maximum: 1e13 };
 export const TIME_ZONE_SCHEMA = {

@@ -14,6 +14,7 @@ export const BEARER_SECURITY = [{ bearerAuth: [] }];
 // The "uuid" format also accepts a "urn:uuid:" prefix, which PostgreSQL rejects.
 export const UUID_SCHEMA = {
   type: "string",
+  maxLength: 36,
   pattern: "^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$",
 };
 

@@ -1,5 +1,5 @@
 import fastifyPlugin from "fastify-plugin";
-import { isConnectionError } from "../database/connectionErrors.js";
+import { isTransientDatabaseError } from "../database/connectionErrors.js";
 import { ApiError } from "../http/ApiError.js";
 import { ERROR_SCHEMA } from "../http/schemas.js";
 
@@ -12,7 +12,7 @@ const CLIENT_ERROR_CODES = {
 /** Maps any thrown value to the ApiError that the client may see. */
 export function convertToApiError(error) {
   if (error instanceof ApiError) return error;
-  if (isConnectionError(error)) {
+  if (isTransientDatabaseError(error)) {
     return new ApiError(503, "service_unavailable", "The database is unavailable; retry shortly");
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {

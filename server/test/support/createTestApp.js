@@ -8,9 +8,13 @@ import { createTestDatabase } from "./testDatabase.js";
 /**
  * Builds the API on an empty database with a manual clock and an outbox as its mailer.
  * `t` is a test context, or `{ after }` from node:test to share one app within a file.
+ * `template` holds the options for `createTestDatabase`.
  */
-export async function createTestApp(t, { config: configOverrides, ...dependencies } = {}) {
-  const { databaseUrl, dropDatabase } = await createTestDatabase();
+export async function createTestApp(
+  t,
+  { config: configOverrides, template, ...dependencies } = {},
+) {
+  const { databaseUrl, dropDatabase } = await createTestDatabase(template);
   const config = createDevConfig({ databaseUrl, ...configOverrides });
   const pool = createPool(config);
   const app = await buildApp({

@@ -5,7 +5,11 @@ const response = { 200: createObjectSchema({ status: { enum: ["ok"] } }), ...ERR
 export default async function registerHealthRoutes(app) {
   app.get(
     "/health",
-    { logLevel: "warn", schema: { operationId: "getHealth", summary: "Liveness", response } },
+    {
+      logLevel: "warn",
+      config: { isDatabaseFree: true },
+      schema: { operationId: "getHealth", summary: "Liveness", response },
+    },
     async () => ({ status: "ok" }),
   );
 

@@ -6,7 +6,7 @@ const GET_IMAGE_SCHEMA = {
   operationId: "getImage",
   summary: "A page, cover, illustration or photo. The file name is the content's hash.",
   params: createObjectSchema({
-    fileName: { type: "string", pattern: "^[0-9a-f]{64}\\.(png|jpg|webp)$" },
+    fileName: { type: "string", maxLength: 69, pattern: "^[0-9a-f]{64}\\.(png|jpg|webp)$" },
   }),
   response: {
     200: {
