@@ -59,8 +59,8 @@ CREATE TABLE email_tokens (
 );
 CREATE INDEX ON email_tokens (user_id);
 
--- Lets a device learn that its account was deleted. A row refers to no user.
-CREATE TABLE deleted_account_tokens (
-  token_hash bytea PRIMARY KEY,
+-- Lets a device that holds an account's records learn that the account was deleted.
+CREATE TABLE deletion_notices (
+  user_id_hash bytea PRIMARY KEY,
   expires_at timestamptz NOT NULL
 );

@@ -1,3 +1,4 @@
+import { createTaskQueue } from "../helpers/taskQueue.js";
 import { sendRequest } from "./httpClient.js";
 import {
   addBearerToken,
@@ -6,7 +7,6 @@ import {
 } from "./oauthRequests.js";
 
 const STORAGE_KEY = "session";
-const REJECTION_CODES = ["invalid_grant", "account_deleted"];
 
 const SIGNED_OUT_ERROR = {
   status: 401,
@@ -17,14 +17,17 @@ const SIGNED_OUT_ERROR = {
 
 /**
  * Holds the signed-in user's tokens, which never enter the Redux store, and sends requests with them.
- * `onRejected({ userId, isAccountDeleted })` is awaited when the server rejects the refresh token.
+ * `onRejected(userId)` is awaited when the server rejects the refresh token.
  */
 export function createSessionClient({ httpClient, secureStorage, onRejected }) {
   /** @type {{ user: object, accessToken: string, refreshToken: string, pendingRefresh?: Promise } | null} */
   let currentSession = null;
+  // Native writes can finish out of order, and a late one would restore an ended session.
+  const enqueueWrite = createTaskQueue();
 
   function storeSession({ user, accessToken, refreshToken }) {
-    return secureStorage.setItem(STORAGE_KEY, JSON.stringify({ user, accessToken, refreshToken }));
+    const json = JSON.stringify({ user, accessToken, refreshToken });
+    return enqueueWrite(() => secureStorage.setItem(STORAGE_KEY, json));
   }
 
   /** Resolves to the error, or to null when `session` has a new access token. */
@@ -32,9 +35,8 @@ export function createSessionClient({ httpClient, secureStorage, onRejected }) {
     const { refreshToken } = session;
     const { data, error } = await sendRequest(httpClient, createRefreshRequest(refreshToken));
     if (session !== currentSession) return SIGNED_OUT_ERROR;
-    if (REJECTION_CODES.includes(error?.code)) {
-      const isAccountDeleted = error.code === "account_deleted";
-      await onRejected({ userId: session.user.id, isAccountDeleted });
+    if (error?.code === "invalid_grant") {
+      await onRejected(session.user.id);
       return SIGNED_OUT_ERROR;
     }
     // The status stays 401, so that no caller mistakes this for a refusal of its own request.
@@ -94,7 +96,7 @@ export function createSessionClient({ httpClient, secureStorage, onRejected }) {
     async endSession() {
       const refreshToken = currentSession?.refreshToken;
       currentSession = null;
-      await secureStorage.deleteItem(STORAGE_KEY);
+      await enqueueWrite(() => secureStorage.deleteItem(STORAGE_KEY));
       return refreshToken;
     },
 

@@ -29,10 +29,21 @@ export async function getRecordsByType(database, { userId, types }) {
   return recordsByType;
 }
 
+/** A practice session keeps its first owner, because a sign-out can fall between two checkpoints. */
+async function resolveOwnerId(transaction, { userId, type, id }) {
+  if (type !== "practiceSession") return getOwnerId(userId);
+  const rows = await transaction.queryRows(
+    "SELECT owner_id FROM records WHERE type = 'practiceSession' AND id = ?",
+    [id],
+  );
+  return rows[0]?.owner_id ?? getOwnerId(userId);
+}
+
 /** Writes a record and its queue entry in one transaction. A guest's writes are not queued. */
 function writeRecord(database, { userId, type, id, json }) {
-  const key = [getOwnerId(userId), type, id];
   return database.runInTransaction(async (transaction) => {
+    const ownerId = await resolveOwnerId(transaction, { userId, type, id });
+    const key = [ownerId, type, id];
     await transaction.execute(
       "DELETE FROM records WHERE owner_id = ? AND type = ? AND id = ?",
       key,
@@ -43,7 +54,7 @@ function writeRecord(database, { userId, type, id, json }) {
         [...key, json],
       );
     }
-    if (userId) {
+    if (ownerId !== GUEST_OWNER_ID) {
       await transaction.execute(
         "INSERT INTO sync_queue (owner_id, type, id, data) VALUES (?, ?, ?, ?)",
         [...key, json],
@@ -58,34 +69,4 @@ export function upsertRecord(database, { data, ...record }) {
 
 export function deleteRecord(database, record) {
   return writeRecord(database, { ...record, json: null });
-}
-
-/** Moves the guest's records and preferences to the user, and queues the records for upload. */
-export function attachGuestRecords(database, userId) {
-  const parameters = [userId, GUEST_OWNER_ID];
-  return database.runInTransaction(async (transaction) => {
-    await transaction.execute(
-      `INSERT INTO sync_queue (owner_id, type, id, data)
-       SELECT ?, type, id, data FROM records WHERE owner_id = ? ORDER BY rowid`,
-      parameters,
-    );
-    await transaction.execute(
-      "UPDATE OR REPLACE records SET owner_id = ? WHERE owner_id = ?",
-      parameters,
-    );
-    await transaction.execute(
-      "UPDATE OR REPLACE preferences SET scope = ? WHERE scope = ?",
-      parameters,
-    );
-  });
-}
-
-/** Deletes everything that this phone stores for the user. */
-export function eraseUserData(database, userId) {
-  return database.runInTransaction(async (transaction) => {
-    for (const tableName of ["records", "sync_queue", "sync_revisions"]) {
-      await transaction.execute(`DELETE FROM ${tableName} WHERE owner_id = ?`, [userId]);
-    }
-    await transaction.execute("DELETE FROM preferences WHERE scope = ?", [userId]);
-  });
 }

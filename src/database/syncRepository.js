@@ -39,7 +39,7 @@ export function settleWrites(database, { userId, writes, rejections }) {
 }
 
 export async function getRevision(database, userId) {
-  const rows = await database.queryRows("SELECT revision FROM sync_revisions WHERE owner_id = ?", [
+  const rows = await database.queryRows("SELECT revision FROM accounts WHERE owner_id = ?", [
     userId,
   ]);
   return rows[0]?.revision ?? 0;
@@ -69,7 +69,7 @@ export function applyChanges(database, { userId, items, revision }) {
       parameters,
     );
     await transaction.execute(
-      "INSERT OR REPLACE INTO sync_revisions (owner_id, revision) VALUES (?, ?)",
+      "INSERT OR REPLACE INTO accounts (owner_id, revision) VALUES (?, ?)",
       [userId, revision],
     );
   });
@@ -108,6 +108,6 @@ export function discardRejectedWrites(database, userId) {
       "DELETE FROM sync_queue WHERE owner_id = ? AND rejection IS NOT NULL",
       [userId],
     );
-    await transaction.execute("DELETE FROM sync_revisions WHERE owner_id = ?", [userId]);
+    await transaction.execute("UPDATE accounts SET revision = 0 WHERE owner_id = ?", [userId]);
   });
 }

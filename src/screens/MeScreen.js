@@ -13,8 +13,8 @@ import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/ScreenHeader";
 import { Text } from "@/components/Text";
 import { useSignIn } from "@/hooks/useSignIn";
+import { refreshProfile } from "@/store/profileThunks";
 import { selectUser } from "@/store/sessionSlice";
-import { refreshProfile } from "@/store/sessionThunks";
 
 function GuestHeader() {
   const { signIn, isSigningIn } = useSignIn();

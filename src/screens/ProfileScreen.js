@@ -52,7 +52,7 @@ function ProfileEditor({ user }) {
           label="Birth year"
           hint={
             user.isUnder16
-              ? "Your parent must confirm a year that makes you 16 or over."
+              ? "Your parent must confirm a year that makes you older."
               : "Under-16s need a parent to book and pay for lessons."
           }
           inputMode="numeric"

@@ -2,5 +2,6 @@ import { createAuthSessionService } from "./authSession";
 import { createSecureStorageService } from "./secureStorage";
 
 export function createAccountServices() {
-  return { authSession: createAuthSessionService(), secureStorage: createSecureStorageService() };
+  const secureStorage = createSecureStorageService();
+  return { authSession: createAuthSessionService({ secureStorage }), secureStorage };
 }

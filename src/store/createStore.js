@@ -28,7 +28,7 @@ export function createStore(services) {
   const sessionClient = createSessionClient({
     httpClient,
     secureStorage,
-    onRejected: (rejection) => store.dispatch(handleSessionRejection(rejection)),
+    onRejected: (userId) => store.dispatch(handleSessionRejection(userId)),
   });
   const syncEngine = createSyncEngine({ database, sendUserRequest: sessionClient.sendUserRequest });
 

@@ -2,17 +2,15 @@ import { accountApi } from "@/api/accountApi";
 import { api } from "@/api/api";
 import { sendRequest } from "@/api/httpClient";
 import { enqueueRevocation, sendRevocations } from "@/api/revocationQueue";
-import { attachGuestRecords, eraseUserData } from "@/database/recordsRepository";
+import { attachGuestRecords, eraseAccount, listAccountIds } from "@/database/accountsRepository";
 import { getErrorMessage } from "@/helpers/errorMessages";
-import { removeDuplicatePresets } from "@/sync/duplicatePresets";
 import { loadPreferences } from "./preferencesSlice";
-import { loadRecords, readCachedRecords, selectRecordsById } from "./recordsSlice";
+import { readCachedRecords } from "./recordsSlice";
 import {
   selectIsSigningIn,
   selectUser,
   selectUserId,
   setIsSigningIn,
-  setUser,
   switchUser,
 } from "./sessionSlice";
 import { synchronizeRecords } from "./syncSlice";
@@ -21,60 +19,43 @@ import { showStorageFailure, showToast } from "./toastSlice";
 /** Shows `user`'s records from now on, or the guest's when `user` is null. */
 function activateUser(user) {
   return async (dispatch, getState, { database }) => {
+    // On a full disk the records stay with the guest until the next start or sign-in.
+    if (user)
+      await attachGuestRecords(database, user.id).catch(() => dispatch(showStorageFailure()));
     dispatch(switchUser({ user, records: await readCachedRecords(database, user?.id) }));
   };
 }
 
-function attachGuestTo(user) {
-  return async (dispatch, getState, { database }) => {
-    // On a full disk the records stay with the guest, and the next start attaches them.
-    await attachGuestRecords(database, user.id).catch(() => dispatch(showStorageFailure()));
-    await dispatch(activateUser(user));
-  };
-}
-
-/** Also completes a sign-in that the app's exit interrupted before the guest's records moved. */
 export function restoreSession() {
-  return async (dispatch, getState, { sessionClient }) => {
+  return async (dispatch, getState, { database, sessionClient }) => {
     const user = await sessionClient.restoreSession();
-    await dispatch(user ? attachGuestTo(user) : activateUser(null));
+    // The iOS keychain outlives an uninstall, and whoever reinstalls the app may be someone else.
+    const isFromEarlierInstall = user && !(await listAccountIds(database)).includes(user.id);
+    await dispatch(isFromEarlierInstall ? signOut() : activateUser(user));
   };
 }
 
-function mergeWithAccount(userId, guestPresetIds) {
-  return async (dispatch, getState, { database }) => {
-    await dispatch(synchronizeRecords());
-    if ((await removeDuplicatePresets(database, { userId, guestPresetIds })) === 0) return;
-    await dispatch(loadRecords());
-    await dispatch(synchronizeRecords());
-  };
-}
-
-/** Resolves to `{ user }` or `{ error }`, or to `{}` when the user closes the sign-in page. */
-async function authenticateUser({ apiBaseUrl, authSession, httpClient, sessionClient }) {
+/** Opens the sign-in page, and resolves to its authorization, or to null when the user closes it. */
+async function requestAuthorization({ apiBaseUrl, authSession, httpClient }) {
   // Without this check the browser would open on its own error page.
   const { error } = await sendRequest(httpClient, { url: "/ready" });
-  if (error) return { error };
-  const authorization = await authSession.requestAuthorization(`${apiBaseUrl}/auth/authorize`);
-  return authorization ? sessionClient.startSession(authorization) : {};
+  if (error) throw error;
+  return authSession.requestAuthorization(`${apiBaseUrl}/auth/authorize`);
 }
 
-/** Resolves to the user, or to null when sign-in was cancelled or failed. A failure shows a toast. */
-export function signIn() {
+function signInWith(getAuthorization) {
   return async (dispatch, getState, services) => {
     if (selectUser(getState()) || selectIsSigningIn(getState())) return selectUser(getState());
     dispatch(setIsSigningIn(true));
     try {
-      const { user, error } = await authenticateUser(services);
+      const authorization = await getAuthorization(services);
+      if (!authorization) return null;
+      const { user, error } = await services.sessionClient.startSession(authorization);
       if (error) throw error;
-      if (!user) return null;
 
-      const guestPresetIds = Object.keys(selectRecordsById(getState(), "metronomePreset"));
-      await dispatch(attachGuestTo(user));
+      await dispatch(activateUser(user));
       await dispatch(loadPreferences());
-      dispatch(mergeWithAccount(user.id, guestPresetIds)).catch(() =>
-        dispatch(showStorageFailure()),
-      );
+      dispatch(synchronizeRecords());
       return user;
     } catch (error) {
       dispatch(showToast({ kind: "error", message: getErrorMessage(error) }));
@@ -85,15 +66,26 @@ export function signIn() {
   };
 }
 
+/** Resolves to the user, or to null when sign-in was cancelled or failed. A failure shows a toast. */
+export const signIn = () => signInWith(requestAuthorization);
+
+/** Completes sign-ins whose redirect arrives after `signIn` stopped waiting. Returns `stop`. */
+export function startSignInResumption() {
+  return (dispatch, getState, { authSession }) =>
+    authSession.watchLateAuthorizations((authorization) =>
+      dispatch(signInWith(() => authorization)),
+    );
+}
+
 /** Returns to the guest, drops cached responses, and resolves to the ended session's refresh token. */
-function endSession({ userId, isAccountDeleted }) {
+function endSession() {
   return async (dispatch, getState, { database, sessionClient }) => {
-    await dispatch(activateUser(null));
-    const [refreshToken] = await Promise.all([
-      sessionClient.endSession(),
-      isAccountDeleted && eraseUserData(database, userId),
-    ]).finally(() => dispatch(api.util.resetApiState()));
-    return refreshToken;
+    const records = await readCachedRecords(database, null);
+    // No await separates these steps, so the guest never renders or refetches the user's data.
+    const refreshTokenPromise = sessionClient.endSession();
+    dispatch(switchUser({ user: null, records }));
+    dispatch(api.util.resetApiState());
+    return refreshTokenPromise;
   };
 }
 
@@ -106,7 +98,7 @@ export function revokeEndedSessions() {
 export function signOut() {
   return async (dispatch, getState, services) => {
     try {
-      const refreshToken = await dispatch(endSession({ isAccountDeleted: false }));
+      const refreshToken = await dispatch(endSession());
       if (refreshToken) await enqueueRevocation(services, refreshToken);
       dispatch(revokeEndedSessions());
     } catch {
@@ -115,57 +107,53 @@ export function signOut() {
   };
 }
 
-export function handleSessionRejection({ userId, isAccountDeleted }) {
+/** Erases the hidden records of accounts that were deleted elsewhere, and resolves to their ids. */
+export function eraseDeletedAccounts() {
+  return async (dispatch, getState, { database, httpClient }) => {
+    try {
+      const accountIds = await listAccountIds(database);
+      const userIds = accountIds.filter((id) => id !== selectUserId(getState()));
+      if (userIds.length === 0) return [];
+      const request = { url: "/auth/deleted-accounts", method: "POST", data: { userIds } };
+      const { data, error } = await sendRequest(httpClient, request);
+      if (error) throw error;
+      for (const userId of data.deletedUserIds) await eraseAccount(database, userId);
+      return data.deletedUserIds;
+    } catch {
+      // The next connection repeats the check.
+      return [];
+    }
+  };
+}
+
+export function handleSessionRejection(userId) {
   return async (dispatch) => {
-    const message = isAccountDeleted
-      ? "This account was deleted, so its records were removed from this phone."
-      : "You’ve been signed out. Sign in again to see your records.";
-    await dispatch(endSession({ userId, isAccountDeleted })).then(
-      () => dispatch(showToast({ kind: "info", message })),
-      () => dispatch(showStorageFailure()),
-    );
-  };
-}
-
-function storeProfile(user) {
-  return async (dispatch, getState, { sessionClient }) => {
-    if (user.id !== selectUserId(getState())) return;
-    dispatch(setUser(user));
-    // The stored profile is a cache, which the next refresh writes again.
-    await sessionClient.storeProfile(user).catch(() => {});
-  };
-}
-
-/** Picks up changes made elsewhere, such as a parent's confirmation or the teacher role. */
-export function refreshProfile() {
-  return async (dispatch, getState, { sessionClient }) => {
-    const { data } = await sessionClient.sendUserRequest(selectUserId(getState()), { url: "/me" });
-    if (data) await dispatch(storeProfile(data));
-  };
-}
-
-/** Resolves to `{ data }`, the new profile, or to `{ error }`. */
-export function updateProfile(changes) {
-  return async (dispatch) => {
-    const result = await dispatch(
-      accountApi.endpoints.updateProfile.initiate(changes, { track: false }),
-    );
-    if (result.data) await dispatch(storeProfile(result.data));
-    return result;
+    try {
+      await dispatch(endSession());
+      const message = (await dispatch(eraseDeletedAccounts())).includes(userId)
+        ? "This account was deleted, so its records were removed from this phone."
+        : "You’ve been signed out. Sign in again to see your records.";
+      dispatch(showToast({ kind: "info", message }));
+    } catch {
+      dispatch(showStorageFailure());
+    }
   };
 }
 
 /** Deletes the account on the server and on this phone. Resolves to the error, or to null. */
 export function deleteAccount(password) {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { database }) => {
     const userId = selectUserId(getState());
     const { error } = await dispatch(
       accountApi.endpoints.deleteAccount.initiate(password, { track: false }),
     );
     if (error) return error;
-    await dispatch(endSession({ userId, isAccountDeleted: true })).catch(() =>
-      dispatch(showStorageFailure()),
-    );
+    try {
+      await dispatch(endSession());
+      await eraseAccount(database, userId);
+    } catch {
+      dispatch(showStorageFailure());
+    }
     return null;
   };
 }

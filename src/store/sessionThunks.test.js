@@ -1,8 +1,10 @@
 import { createAccountStore, createSignedInStore } from "@test/fixtures/accountStore";
-import { createUser, refuseRoute } from "@test/fixtures/accounts";
+import { refuseRoute, serveAccount } from "@test/fixtures/accounts";
+import { createMemoryDatabase } from "@test/fakes/database";
+import { refreshProfile } from "./profileThunks";
 import { saveRecord } from "./recordsSlice";
 import { selectUser } from "./sessionSlice";
-import { refreshProfile, revokeEndedSessions, signOut } from "./sessionThunks";
+import { revokeEndedSessions, signOut, startSignInResumption } from "./sessionThunks";
 import { selectToast } from "./toastSlice";
 
 jest.useFakeTimers();
@@ -59,6 +61,46 @@ test("drops a guest's preset that the account already has", async () => {
   expect(app.listRecordIds(type).sort()).toEqual(["account", "faster"]);
 });
 
+test("drops a duplicate preset after a restart when the first sync failed", async () => {
+  const app = await createAccountStore();
+  const type = "metronomePreset";
+  const data = { name: "Scales", bpm: 60 };
+  await app.dispatch(saveRecord({ type, id: "guest", data }));
+  refuseRoute(app.server, "PUT /me/records", 500, "internal_error");
+  await app.signIn();
+  await app.restart();
+  const account = serveAccount(app.server);
+  account.changes = [{ type, id: "account", data }];
+
+  await app.synchronize();
+
+  expect(app.listRecordIds(type)).toEqual(["account"]);
+  expect(account.uploads.at(-1)).toMatchObject({ id: "guest", data: null });
+});
+
+test("signs in from a redirect that arrives with no prompt open", async () => {
+  const app = await createAccountStore();
+  await app.addFavourite("guest");
+  app.dispatch(startSignInResumption());
+
+  app.services.authSession.emitLateAuthorization();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(app.select(selectUser)).toEqual(app.account.user);
+  expect(app.listUploadedIds()).toEqual(["guest"]);
+});
+
+test("starts as a guest after a reinstall that kept the keychain", async () => {
+  const app = await createSignedInStore();
+  app.services.database = await createMemoryDatabase();
+
+  await app.restart();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(app.select(selectUser)).toBeNull();
+  expect(app.server.getRequests("POST /auth/revoke")).toHaveLength(1);
+});
+
 test("shares one refresh between concurrent requests", async () => {
   const app = await createSignedInStore();
   app.account.expireAccessTokens();
@@ -108,7 +150,8 @@ test("erases the records when the account was deleted elsewhere", async () => {
   const app = await createSignedInStore();
   await app.addFavourite("favourite");
   app.account.expireAccessTokens();
-  refuseRoute(app.server, "POST /auth/refresh", 400, "account_deleted");
+  app.account.deletedUserIds = [app.account.user.id];
+  refuseRoute(app.server, "POST /auth/refresh", 400, "invalid_grant");
 
   await app.synchronize();
 
@@ -146,20 +189,18 @@ test("revokes the refresh token of an offline sign-out once connected", async ()
   ]);
 });
 
-test("stops a running sync when another account signs in", async () => {
+test("does not restore a session whose slow storage write overlaps sign-out", async () => {
   const app = await createSignedInStore();
-  await app.addFavourite("first");
-  let respond;
-  app.server.setRoute("PUT /me/records", () => new Promise((resolve) => (respond = resolve)));
-  const firstSync = app.synchronize();
-  await app.addFavourite("second");
-  await app.dispatch(signOut());
-  app.account.user = createUser({ id: "user-2" });
-  await app.signIn();
+  const { secureStorage } = app.services;
+  const { setItem } = secureStorage;
+  secureStorage.setItem = (key, value) =>
+    new Promise((resolve) => setTimeout(() => resolve(setItem(key, value)), 50));
+  app.dispatch(refreshProfile());
+  await jest.advanceTimersByTimeAsync(10);
 
-  respond({ rejections: [] });
-  await firstSync;
+  app.dispatch(signOut());
+  await jest.advanceTimersByTimeAsync(200);
+  await app.restart();
 
-  expect(app.server.getRequests("PUT /me/records")).toHaveLength(1);
-  expect(app.listRecordIds()).toEqual([]);
+  expect(app.select(selectUser)).toBeNull();
 });

@@ -1,10 +1,10 @@
 import { startConnectivityMonitor } from "./connectivityMonitor";
 import { loadPreferences } from "./preferencesSlice";
 import { loadSavedScores, startSavedScoreRefresh } from "./savedScoreThunks";
-import { restoreSession } from "./sessionThunks";
+import { restoreSession, startSignInResumption } from "./sessionThunks";
 import { startSyncScheduler } from "./syncScheduler";
 
-/** Loads what the first screen needs from the phone's storage. It makes no request. */
+/** Loads what the first screen needs from the phone's storage. It waits for no request. */
 export function loadStoredState() {
   return async (dispatch) => {
     await dispatch(restoreSession());
@@ -19,6 +19,7 @@ export function startBackgroundTasks() {
       dispatch(startConnectivityMonitor()),
       dispatch(startSavedScoreRefresh()),
       dispatch(startSyncScheduler()),
+      dispatch(startSignInResumption()),
     ];
     return () => stopFunctions.forEach((stopTask) => stopTask());
   };

@@ -1,8 +1,9 @@
 import { AppState } from "react-native";
 import { selectIsOnline } from "./connectivitySlice";
+import { refreshProfile } from "./profileThunks";
 import { selectWriteCount } from "./recordsSlice";
 import { selectUserId } from "./sessionSlice";
-import { refreshProfile, revokeEndedSessions } from "./sessionThunks";
+import { eraseDeletedAccounts, revokeEndedSessions } from "./sessionThunks";
 import { loadQueueStatus, synchronizeRecords } from "./syncSlice";
 import { watchSelector } from "./watchSelector";
 
@@ -49,6 +50,7 @@ export function startSyncScheduler() {
       if (!selectIsOnline(getState())) return;
       dispatch(refreshProfile());
       dispatch(revokeEndedSessions());
+      dispatch(eraseDeletedAccounts());
       runSync();
     }
 

@@ -1,3 +1,4 @@
+import { clearAttachedPresetIds, listAttachedPresetIds } from "../database/accountsRepository.js";
 import { deleteRecord, listRecords } from "../database/recordsRepository.js";
 
 const TYPE = "metronomePreset";
@@ -9,10 +10,13 @@ function hasSameSettings(preset, otherPreset) {
 }
 
 /**
- * Removes each of `guestPresetIds` that equals a preset the account already had. Favourites and
- * progress need no such step, because their ids are those of their score or lesson.
+ * Removes each preset attached at sign-in that equals one the account already had, and resolves to
+ * their number. Call it after a complete pull. Favourites and progress need no such step, because
+ * their ids are those of their score or lesson.
  */
-export async function removeDuplicatePresets(database, { userId, guestPresetIds }) {
+export async function removeDuplicatePresets(database, userId) {
+  const guestPresetIds = await listAttachedPresetIds(database, userId);
+  if (guestPresetIds.length === 0) return 0;
   const presets = await listRecords(database, { userId, type: TYPE });
   const accountPresets = presets.filter(({ id }) => !guestPresetIds.includes(id));
   const duplicates = presets.filter(
@@ -21,5 +25,6 @@ export async function removeDuplicatePresets(database, { userId, guestPresetIds 
       accountPresets.some((accountPreset) => hasSameSettings(preset, accountPreset)),
   );
   for (const { id } of duplicates) await deleteRecord(database, { userId, type: TYPE, id });
+  await clearAttachedPresetIds(database, userId);
   return duplicates.length;
 }

@@ -5,6 +5,8 @@ import {
   listQueuedWrites,
   settleWrites,
 } from "../database/syncRepository.js";
+import { createTaskQueue } from "../helpers/taskQueue.js";
+import { removeDuplicatePresets } from "./duplicatePresets.js";
 
 const MAX_BATCH_SIZE = 200;
 // The request's content was refused. Every other failure is retried later.
@@ -15,7 +17,7 @@ const REJECTION_STATUSES = [400, 413, 422];
  * `sendUserRequest(userId, request)` resolves to `{ data }` or `{ error }`.
  */
 export function createSyncEngine({ database, sendUserRequest, batchSize = MAX_BATCH_SIZE }) {
-  let lastRun = Promise.resolve();
+  const enqueueRun = createTaskQueue();
 
   /** Resolves to the error that stopped the upload, or null when the queue is empty. */
   async function pushWrites(userId) {
@@ -62,15 +64,16 @@ export function createSyncEngine({ database, sendUserRequest, batchSize = MAX_BA
     return error ? { changeCount: 0, error } : pullChanges(userId);
   }
 
-  function enqueueRun(run) {
-    const result = lastRun.then(run);
-    lastRun = result.catch(() => {});
-    return result;
+  async function synchronizeUser(userId) {
+    const { changeCount, error } = await pushThenPull(userId);
+    const removalCount = error ? 0 : await removeDuplicatePresets(database, userId);
+    if (removalCount === 0) return { changeCount, error };
+    return { changeCount: changeCount + removalCount, error: await pushWrites(userId) };
   }
 
   return {
     /** Resolves to `{ changeCount, error }`, and rejects when the local database fails. */
-    synchronize: (userId) => enqueueRun(() => pushThenPull(userId)),
+    synchronize: (userId) => enqueueRun(() => synchronizeUser(userId)),
     discardRejectedWrites: (userId) => enqueueRun(() => discardRejectedWrites(database, userId)),
   };
 }

@@ -5,7 +5,7 @@ import { deleteUnconfirmedUsers } from "../modules/users/repository.js";
 const EXPIRING_TABLES = [
   "access_tokens",
   "authorization_codes",
-  "deleted_account_tokens",
+  "deletion_notices",
   "email_tokens",
   "grants",
   "rate_limit_counters",

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { collectRefunds, createBookingApp, createConfirmedBooking } from "../bookings/support.js";
-import { createUserClient, TEST_PASSWORD } from "../support/clients.js";
+import { createClient, createUserClient, TEST_PASSWORD } from "../support/clients.js";
 import { refreshTokens, submitPageForm } from "../support/pageClient.js";
 
 const app = await createBookingApp({ after });
@@ -35,12 +35,22 @@ test("leaves nothing in the database that names the user or their records", asyn
   assert.doesNotMatch(rows[0].dump, new RegExp(`departing|${id}|${email}|${authSubject}`, "i"));
 });
 
-test("tells another device that the account was deleted", async () => {
+test("revokes the tokens of the account's other devices", async () => {
   const client = await createUserClient(app);
   await deleteAccount(client);
 
   assert.equal((await client.get("/me")).statusCode, 401);
-  assert.equal((await refreshTokens(app, client.refreshToken)).json().code, "account_deleted");
+  assert.equal((await refreshTokens(app, client.refreshToken)).json().code, "invalid_grant");
+});
+
+test("tells a signed-out device of a deleted account, and not of an active or unknown one", async () => {
+  const [deletedClient, activeClient] = [await createUserClient(app), await createUserClient(app)];
+  await deleteAccount(deletedClient);
+  const userIds = [activeClient.user.id, deletedClient.user.id, randomUUID()];
+
+  const response = await createClient(app).post("/auth/deleted-accounts", { userIds });
+
+  assert.deepEqual(response.json().deletedUserIds, [deletedClient.user.id]);
 });
 
 test("previews an upcoming lesson's refund, and pays it", async () => {

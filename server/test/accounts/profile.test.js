@@ -39,6 +39,14 @@ test("holds a birth year that ends under-16 status for the parent", async () => 
   assert.equal(profile.isUnder16, true);
 });
 
+test("holds a birth year that would end under-16 status at the next new year", async () => {
+  const child = await createUserClient(app, { birthYear: 2017 });
+
+  const profile = (await child.patch("/me", { birthYear: 2011 })).json();
+
+  assert.deepEqual([profile.birthYear, profile.pendingBirthYear], [2017, 2011]);
+});
+
 test("applies the held birth year when the parent confirms", async () => {
   const child = await createUserClient(app, { birthYear: 2017 });
   await child.patch("/me", { birthYear: 2010 });
@@ -53,7 +61,7 @@ test("voids the parent's link when the birth year changes again", async () => {
   const child = await createUserClient(app, { birthYear: 2017 });
   await child.patch("/me", { birthYear: 2010 });
 
-  await child.patch("/me", { birthYear: 2016 });
+  await child.patch("/me", { birthYear: 2018 });
 
   assert.equal((await app.inject(getMailLinks(app, child.user.email)[0])).statusCode, 410);
 });

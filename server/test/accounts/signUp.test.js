@@ -102,6 +102,7 @@ test("frees the username when the consent e-mail fails", async (t) => {
   const retry = await submitSignUp(app, fields);
 
   assert.deepEqual([failure.response.statusCode, retry.response.statusCode], [503, 200]);
+  assert.match(failure.response.body, new RegExp(`value="${fields.username}"`));
 });
 
 test("deletes only unconfirmed accounts after 7 days", async () => {

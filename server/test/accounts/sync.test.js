@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
+import { MAX_RECORDS_PER_USER } from "../../src/modules/sync/repository.js";
 import { createUserClient } from "../support/clients.js";
 import { createTestApp } from "../support/createTestApp.js";
 
@@ -102,4 +103,34 @@ test("refuses more than 200 writes in one request", async () => {
   const writes = Array.from({ length: 201 }, () => createWrite("a"));
 
   assert.equal((await putWrites(await createUserClient(app), ...writes)).code, "invalid_request");
+});
+
+test("rejects new records past the limit, and still changes stored ones", async () => {
+  const client = await createUserClient(app);
+  const recordCount = MAX_RECORDS_PER_USER - 1;
+  await app.pool.query(
+    `WITH revisions AS (INSERT INTO sync_revisions VALUES ($1, $2))
+     INSERT INTO sync_records SELECT $1, 'favourite', n, '{}', n FROM generate_series(1, $2) AS n`,
+    [client.user.id, recordCount],
+  );
+  const excessWrite = createWrite("excess");
+
+  const { rejections } = await putWrites(
+    client,
+    createWrite("last"),
+    excessWrite,
+    createWrite("1", null),
+  );
+
+  assert.deepEqual(rejections, [
+    {
+      writeId: excessWrite.writeId,
+      message: "The account has reached its limit of 100000 records",
+    },
+  ]);
+  const { items } = await getChanges(client, `since=${recordCount}`);
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    ["last", "1"],
+  );
 });

@@ -4,12 +4,12 @@ import { object, string } from "yup";
 import { getErrorMessage } from "@/helpers/errorMessages";
 import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
-import { updateProfile } from "@/store/sessionThunks";
+import { updateProfile } from "@/store/profileThunks";
 
 const EARLIEST_BIRTH_YEAR = 1900;
 const NAME_MESSAGE = "Enter a name of 1 to 40 characters.";
 const ERROR_MESSAGES = {
-  mail_unavailable: "We couldn’t e-mail your parent. Please try again in a moment.",
+  mail_unavailable: "We couldn’t send the e-mail that confirms this. Please try again in a moment.",
   rate_limited: "We’ve sent several e-mails already. Please try again in an hour.",
 };
 
@@ -49,8 +49,9 @@ export function useProfileForm(user) {
       return;
     }
     resetForm({ values: getFormValues(profile) });
-    const needsParent = isYearChanged && profile.pendingBirthYear;
-    showToast(needsParent ? "We’ve e-mailed your parent" : "Profile saved", "success");
+    const recipient = profile.parentEmail ? "your parent" : "you a link";
+    const needsConfirmation = isYearChanged && profile.pendingBirthYear;
+    showToast(needsConfirmation ? `We’ve e-mailed ${recipient}` : "Profile saved", "success");
   }
 
   return useFormik({

@@ -17,6 +17,7 @@ export const CREATE_RECORDS = `
     WHERE type = 'practiceSession';
   CREATE INDEX sessions_by_score ON records (owner_id, score_id, started_at, duration_sec)
     WHERE type = 'practiceSession';
+  CREATE INDEX sessions_by_id ON records (id) WHERE type = 'practiceSession';
 
   CREATE TABLE sync_queue (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -29,4 +30,8 @@ export const CREATE_RECORDS = `
   );
   CREATE INDEX sync_queue_by_record ON sync_queue (owner_id, type, id);
 
-  CREATE TABLE sync_revisions (owner_id TEXT PRIMARY KEY, revision INTEGER NOT NULL)`;
+  -- One row for each user who has signed in here, with the last revision pulled.
+  CREATE TABLE accounts (owner_id TEXT PRIMARY KEY, revision INTEGER NOT NULL DEFAULT 0);
+
+  -- Presets attached at sign-in that have yet to be compared with the account's own.
+  CREATE TABLE attached_presets (owner_id TEXT NOT NULL, id TEXT NOT NULL)`;

@@ -59,7 +59,7 @@ export function sendBirthYearMail(app, user, birthYear) {
         birthYear,
       });
       return [
-        `The account ${user.login} has asked to change its birth year from ${user.birthYear} to ${birthYear}. Lessons could then be booked and paid for without a parent.`,
+        `The account ${user.login} has asked to change its birth year from ${user.birthYear} to ${birthYear}. Only under-16s need a parent to book and pay for lessons, so we ask you before their age goes up.`,
         `If ${birthYear} is right, confirm it within 7 days:\n${link}`,
         "If you do nothing, the birth year stays as it is.",
       ];

@@ -3,12 +3,6 @@ import { hashToken } from "./tokens.js";
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 180 * DAY_MS;
-const DELETION_NOTICE_LIFETIME_MS = 730 * DAY_MS;
-
-// True for the grant's last-used refresh token and for its children. The last-used token stays
-// valid because the response that carried its child may have been lost.
-const IS_USABLE_REFRESH_TOKEN = `(refresh_tokens.token_hash = grants.last_used_token_hash
-  OR refresh_tokens.parent_token_hash IS NOT DISTINCT FROM grants.last_used_token_hash)`;
 
 export async function findUserByAccessToken(pool, accessToken, now) {
   const { rows } = await pool.query({
@@ -60,11 +54,16 @@ export async function findGrantIdByRefreshToken(pool, refreshToken, now) {
   return rows[0]?.grant_id ?? null;
 }
 
-/** Records `refreshToken` as the last used. Returns false when a later token superseded it. */
+/**
+ * Records `refreshToken` as the last used. Returns false unless it is the last-used token or one of
+ * its children. The last-used token stays valid because the response with its child may be lost.
+ */
 export async function markRefreshTokenUsed(pool, refreshToken) {
   const { rowCount } = await pool.query(
     `UPDATE grants SET last_used_token_hash = token_hash FROM refresh_tokens
-     WHERE token_hash = $1 AND grants.id = grant_id AND ${IS_USABLE_REFRESH_TOKEN}`,
+     WHERE token_hash = $1 AND grants.id = grant_id
+       AND (token_hash = last_used_token_hash
+         OR parent_token_hash IS NOT DISTINCT FROM last_used_token_hash)`,
     [hashToken(refreshToken)],
   );
   return rowCount > 0;
@@ -85,24 +84,4 @@ export async function revokeGrant(pool, token) {
 export async function revokeUserGrants(client, authSubject) {
   await client.query("DELETE FROM authorization_codes WHERE auth_subject = $1", [authSubject]);
   await client.query("DELETE FROM grants WHERE auth_subject = $1", [authSubject]);
-}
-
-/** Remembers the refresh tokens that the user's devices can hold, before the user is deleted. */
-export async function insertDeletionNotices(client, userId, now) {
-  await client.query(
-    `INSERT INTO deleted_account_tokens (token_hash, expires_at)
-     SELECT token_hash, $2
-     FROM refresh_tokens JOIN grants ON grants.id = grant_id JOIN users USING (auth_subject)
-     WHERE users.id = $1 AND ${IS_USABLE_REFRESH_TOKEN}
-     ON CONFLICT DO NOTHING`,
-    [userId, addDuration(now, DELETION_NOTICE_LIFETIME_MS)],
-  );
-}
-
-export async function hasDeletionNotice(pool, refreshToken) {
-  const { rowCount } = await pool.query(
-    "SELECT FROM deleted_account_tokens WHERE token_hash = $1",
-    [hashToken(refreshToken)],
-  );
-  return rowCount > 0;
 }

@@ -20,7 +20,7 @@ export default async function registerSignInPages(app) {
     return reply.redirect(await oauthServer.authorizeUser(request, user), 302);
   }
 
-  /** Repeats the consent e-mail, unless the parent has had the hour's share of messages. */
+  /** Repeats the consent e-mail, unless the parent has reached the per-recipient rate limit. */
   async function remindParent(user) {
     await sendParentalConsentMail(app, user).catch((error) => {
       if (!(error instanceof RateLimitError)) throw error;
@@ -77,8 +77,8 @@ export default async function registerSignInPages(app) {
     async (request, reply) => {
       const { values, errors: yearErrors } = parseBirthYearField(request.body);
       if (yearErrors) return reply.code(422).renderPage("birthYear", { errors: yearErrors });
-      const { user, errors } = await signUp(app, { ...values, form: request.body });
-      if (errors) return renderAccountForm(reply.code(422), values.birthYear, errors);
+      const { user, errors, statusCode } = await signUp(app, { ...values, form: request.body });
+      if (errors) return renderAccountForm(reply.code(statusCode ?? 422), values.birthYear, errors);
       if (user.isAwaitingParent) return reply.renderPage("awaitingParent", { user });
       return redirectToApp(request, reply, user);
     },

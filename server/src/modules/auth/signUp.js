@@ -19,9 +19,15 @@ const LOGIN_TAKEN_ERRORS = {
   username: "That username is taken. Try another.",
 };
 
+const MAIL_ERRORS = {
+  mail_unavailable: "We couldn't e-mail this address. Check it, or try again in a moment.",
+  rate_limited: "We've sent several e-mails to this address. Try again in an hour.",
+};
+
 /**
  * Creates a learner's account from the sign-up form. Returns `{ user }`, or `{ errors }` by field
- * name. A child's account stays locked until the parent confirms.
+ * name, with a `statusCode` when the parent's e-mail failed.
+ * A child's account stays locked until the parent confirms.
  */
 export async function signUp(app, { birthYear, form }) {
   const now = app.clock.getNow();
@@ -43,7 +49,8 @@ export async function signUp(app, { birthYear, form }) {
     } catch (error) {
       // Frees the username, so that the same form can be sent again.
       await deleteUser(app.pool, user.id);
-      throw error;
+      if (!MAIL_ERRORS[error.code]) throw error;
+      return { errors: { parentEmail: MAIL_ERRORS[error.code] }, statusCode: error.statusCode };
     }
   }
   return { user };

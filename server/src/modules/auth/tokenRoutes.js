@@ -2,7 +2,7 @@ import formbody from "@fastify/formbody";
 import OAuth2Server from "@node-oauth/oauth2-server";
 import { createObjectSchema, createTextSchema, ERROR_RESPONSES } from "../../http/schemas.js";
 import { RATE_LIMITS } from "../../rateLimits/limits.js";
-import { hasDeletionNotice, revokeGrant } from "./grants.js";
+import { revokeGrant } from "./grants.js";
 import { CLIENT_ID } from "./oauthModel.js";
 import { createOauthServer } from "./oauthServer.js";
 
@@ -18,7 +18,7 @@ const TOKEN_RESPONSES = {
     refresh_token: TEXT,
   }),
   400: {
-    description: "`code` is an OAuth error name, or `account_deleted`",
+    description: "`code` is an OAuth error name",
     type: "object",
     required: ["code", "message"],
     properties: { code: TEXT, message: TEXT, error: TEXT, error_description: TEXT },
@@ -81,10 +81,8 @@ export default async function registerTokenRoutes(app) {
       return await oauthServer.issueTokens(request);
     } catch (error) {
       if (!(error instanceof OAuth2Server.OAuthError) || error.code >= 500) throw error;
-      const refreshToken = request.body.refresh_token;
-      const isDeleted = refreshToken && (await hasDeletionNotice(app.pool, refreshToken));
       return reply.code(400).send({
-        code: isDeleted ? "account_deleted" : error.name,
+        code: error.name,
         message: error.message,
         error: error.name,
         error_description: error.message,

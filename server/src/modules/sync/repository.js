@@ -1,6 +1,8 @@
 import { runInTransaction } from "../../database/pool.js";
 import { addDuration, DAY_MS } from "../../durations.js";
 
+/** Tombstones count too. */
+export const MAX_RECORDS_PER_USER = 100_000;
 const WRITE_ID_LIFETIME_MS = 90 * DAY_MS;
 
 /** Reserves `count` revisions and returns the first. The row stays locked until the commit. */
@@ -13,10 +15,39 @@ async function reserveRevisions(client, userId, count) {
   return rows[0].revision - count + 1;
 }
 
-/** Applies `writes` in order and atomically. A write whose `writeId` was applied before is skipped. */
-export function applyWrites(pool, userId, writes, now) {
+function getRecordKey({ type, id }) {
+  return `${type}/${id}`;
+}
+
+/** Returns the `writes` that would add a record past MAX_RECORDS_PER_USER. */
+async function findExcessWrites(client, userId, writes) {
+  const { rows } = await client.query(
+    `SELECT count(*)::integer AS "recordCount",
+            array_agg(type || '/' || id) FILTER (WHERE id = ANY($2)) AS "storedKeys"
+     FROM sync_records WHERE user_id = $1`,
+    [userId, writes.map((write) => write.id)],
+  );
+  const { recordCount, storedKeys } = rows[0];
+  const newKeys = [...new Set(writes.map(getRecordKey))].filter(
+    (key) => !storedKeys?.includes(key),
+  );
+  const excessKeys = newKeys.slice(Math.max(0, MAX_RECORDS_PER_USER - recordCount));
+  return writes.filter((write) => excessKeys.includes(getRecordKey(write)));
+}
+
+/**
+ * Applies `requestedWrites` in order and atomically, and resolves to those left out for exceeding
+ * MAX_RECORDS_PER_USER. A write whose `writeId` was applied before is skipped.
+ */
+export function applyWrites(pool, userId, requestedWrites, now) {
   return runInTransaction(pool, async (client) => {
-    const firstRevision = await reserveRevisions(client, userId, writes.length);
+    const firstRevision = await reserveRevisions(client, userId, requestedWrites.length);
+    // A user has no more records than revisions, which spares most requests the count.
+    const isBelowLimit = firstRevision + requestedWrites.length <= MAX_RECORDS_PER_USER;
+    const excessWrites = isBelowLimit
+      ? []
+      : await findExcessWrites(client, userId, requestedWrites);
+    const writes = requestedWrites.filter((write) => !excessWrites.includes(write));
     await client.query(
       `WITH writes AS (
          SELECT * FROM unnest($2::uuid[], $3::text[], $4::text[], $5::json[])
@@ -40,6 +71,7 @@ export function applyWrites(pool, userId, writes, now) {
         addDuration(now, WRITE_ID_LIFETIME_MS),
       ],
     );
+    return excessWrites;
   });
 }
 

@@ -5,7 +5,7 @@ import {
   UUID_SCHEMA,
 } from "../../http/schemas.js";
 import { findWriteProblem } from "./recordSchemas.js";
-import { applyWrites, listChanges } from "./repository.js";
+import { applyWrites, listChanges, MAX_RECORDS_PER_USER } from "./repository.js";
 
 const MAX_WRITES_PER_REQUEST = 200;
 const MAX_REVISION = 2 ** 31 - 1;
@@ -74,7 +74,18 @@ export default async function registerSyncRoutes(app) {
       if (message) rejections.push({ writeId: write.writeId, message });
       else validWrites.push(write);
     }
-    await applyWrites(app.pool, request.user.id, validWrites, app.clock.getNow());
+    const excessWrites = await applyWrites(
+      app.pool,
+      request.user.id,
+      validWrites,
+      app.clock.getNow(),
+    );
+    for (const { writeId } of excessWrites) {
+      rejections.push({
+        writeId,
+        message: `The account has reached its limit of ${MAX_RECORDS_PER_USER} records`,
+      });
+    }
     return { rejections };
   });
 

@@ -5,11 +5,13 @@ import {
   createObjectSchema,
   createTextSchema,
   ERROR_RESPONSES,
+  UUID_SCHEMA,
 } from "../../http/schemas.js";
 import { createFormOptions, createPageOptions, registerPageSupport } from "../../pages/support.js";
-import { insertDeletionNotices } from "../auth/grants.js";
+import { RATE_LIMITS } from "../../rateLimits/limits.js";
 import { verifyCredentials } from "../auth/passwords.js";
 import { closeAccountBookings, previewAccountClosure } from "../bookings/accountClosure.js";
+import { filterDeletedUserIds, insertDeletionNotice } from "./deletionNotices.js";
 import { deleteUser, findUserById } from "./repository.js";
 
 const PREVIEW_SCHEMA = {
@@ -42,10 +44,20 @@ const DELETE_SCHEMA = {
   response: { 204: { type: "null", description: "Deleted" }, ...ERROR_RESPONSES },
 };
 
+const FIND_DELETED_SCHEMA = {
+  operationId: "findDeletedAccounts",
+  summary: "The `userIds` whose accounts were deleted, so that a device can erase their records",
+  body: createObjectSchema({ userIds: { type: "array", maxItems: 1000, items: UUID_SCHEMA } }),
+  response: {
+    200: createObjectSchema({ deletedUserIds: { type: "array", items: { type: "string" } } }),
+    ...ERROR_RESPONSES,
+  },
+};
+
 function deleteAccount(app, user) {
   return runInTransaction(app.pool, async (client) => {
     await closeAccountBookings(app, client, user);
-    await insertDeletionNotices(client, user.id, app.clock.getNow());
+    await insertDeletionNotice(client, user.id, app.clock.getNow());
     await deleteUser(client, user.id);
   });
 }
@@ -68,7 +80,7 @@ async function registerDeletionPage(app) {
       await deleteAccount(app, user);
       return reply.renderPage("notice", {
         title: "Account deleted",
-        text: "Phones that are signed in will erase their copy the next time they connect.",
+        text: "Each phone that used it will erase its copy the next time Yanzhu connects there.",
       });
     },
   );
@@ -86,6 +98,14 @@ export default async function registerDeletionRoutes(app) {
     await deleteAccount(app, user);
     return reply.code(204).send();
   });
+
+  app.post(
+    "/auth/deleted-accounts",
+    { config: { rateLimit: RATE_LIMITS.tokenRequestsPerAddress }, schema: FIND_DELETED_SCHEMA },
+    async (request) => ({
+      deletedUserIds: await filterDeletedUserIds(app.pool, request.body.userIds),
+    }),
+  );
 
   await app.register(registerDeletionPage);
 }

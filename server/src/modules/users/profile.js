@@ -15,7 +15,10 @@ export async function getProfile(app, userId) {
   };
 }
 
-/** Applies `changes`, except that a birth year that ends under-16 status is sent to the parent. */
+/**
+ * Applies `changes`, except that an under-16's earlier birth year is sent to the parent. Any earlier
+ * year needs this: one just inside the limit would end under-16 status at the next new year.
+ */
 export async function updateProfile(app, userId, changes) {
   const now = app.clock.getNow();
   const { values, errors } = parseFields(
@@ -29,11 +32,12 @@ export async function updateProfile(app, userId, changes) {
 
   const { displayName, birthYear } = values;
   const user = await findUserById(app.pool, userId);
-  const needsParent = birthYear && isUnder16(user.birthYear, now) && !isUnder16(birthYear, now);
+  const needsParent = isUnder16(user.birthYear, now) && birthYear < user.birthYear;
   if (needsParent) {
     await sendBirthYearMail(app, user, birthYear).catch(async (error) => {
-      if (error.code === "mail_unavailable")
+      if (error.code === "mail_unavailable") {
         await deleteEmailTokens(app.pool, userId, "birth_year");
+      }
       throw error;
     });
   } else if (birthYear) {

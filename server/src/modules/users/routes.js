@@ -36,7 +36,7 @@ const GET_PROFILE_SCHEMA = {
 
 const UPDATE_PROFILE_SCHEMA = {
   operationId: "updateProfile",
-  summary: "Changes the profile. A birth year that ends under-16 status waits for the parent.",
+  summary: "Changes the profile. An under-16's earlier birth year waits for the parent.",
   security: BEARER_SECURITY,
   body: {
     type: "object",

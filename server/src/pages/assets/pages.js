@@ -10,11 +10,16 @@ for (const button of document.querySelectorAll("[data-password-toggle]")) {
   });
 }
 
-// A second submission would consume a single-use link or report the new login as taken.
 for (const form of document.forms) {
   const submitButton = form.querySelector("[type=submit]");
+  // A second submission would consume a single-use link or report the new login as taken.
   form.addEventListener("submit", () => (submitButton.disabled = true));
-  window.addEventListener("pageshow", () => (submitButton.disabled = false));
+  // Android can keep this tab open behind the app, where the next user could read the password.
+  document.addEventListener("visibilitychange", () => {
+    if (!submitButton.disabled) return;
+    if (form.elements.password) form.elements.password.value = "";
+    submitButton.disabled = false;
+  });
 }
 
 document.querySelector("[aria-invalid=true]")?.focus();

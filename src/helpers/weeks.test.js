@@ -1,18 +1,16 @@
-// Runs in Node rather than Jest, whose sandbox cannot change the time zone.
-import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { test } from "node:test";
 import fc from "fast-check";
-import { sumPracticeByPeriod } from "../src/database/practiceHistoryRepository.js";
-import { upsertRecord } from "../src/database/recordsRepository.js";
-import { listWeeks } from "../src/helpers/weeks.js";
-import { createMemoryDatabase } from "../test/fakes/database.js";
+import { setDeviceTime } from "@test/deviceTime";
+import { createMemoryDatabase } from "@test/fakes/database";
+import { sumPracticeByPeriod } from "@/database/practiceHistoryRepository";
+import { upsertRecord } from "@/database/recordsRepository";
+import { listWeeks } from "./weeks";
 
 const TIME_ZONES = ["Europe/London", "America/Santiago", "Asia/Shanghai", "Australia/Lord_Howe"];
 
 /** Returns how many of `startTimes` fall in last week and in this week. */
 async function countSessionsByWeek({ timeZone, now, startTimes }) {
-  process.env.TZ = timeZone;
+  setDeviceTime(timeZone, now);
   const database = await createMemoryDatabase();
   for (const startTime of startTimes) {
     const data = { startedAt: new Date(startTime).toISOString(), durationSec: 1 };
@@ -30,7 +28,7 @@ test("starts the week at local midnight after the clocks go forward", async () =
     startTimes: ["2027-03-21T23:30:00Z", "2027-03-28T23:59:59+01:00", "2027-03-29T00:00:00+01:00"],
   });
 
-  assert.deepEqual(counts, [1, 1]);
+  expect(counts).toEqual([1, 1]);
 });
 
 test("keeps the extra hour in the week when the clocks go back", async () => {
@@ -40,7 +38,7 @@ test("keeps the extra hour in the week when the clocks go back", async () => {
     startTimes: ["2026-10-26T00:00:00-04:00", "2026-11-01T23:30:00-05:00"],
   });
 
-  assert.deepEqual(counts, [2, 0]);
+  expect(counts).toEqual([2, 0]);
 });
 
 test("counts both sides of the new year in one week", async () => {
@@ -50,7 +48,7 @@ test("counts both sides of the new year in one week", async () => {
     startTimes: ["2026-12-28T00:10:00+08:00", "2027-01-01T08:00:00+08:00"],
   });
 
-  assert.deepEqual(counts, [0, 2]);
+  expect(counts).toEqual([0, 2]);
 });
 
 test("lists adjacent weeks that start on Monday at midnight and end with the current one", () => {
@@ -61,13 +59,13 @@ test("lists adjacent weeks that start on Monday at midnight and end with the cur
   });
   fc.assert(
     fc.property(fc.constantFrom(...TIME_ZONES), dates, (timeZone, now) => {
-      process.env.TZ = timeZone;
+      setDeviceTime(timeZone, now);
       const weeks = listWeeks(now, { weekCount: 8 });
 
-      assert.ok(weeks[7].startAt <= now && now < weeks[7].endAt);
+      expect(weeks[7].startAt <= now && now < weeks[7].endAt).toBe(true);
       weeks.forEach(({ startAt }, index) => {
-        assert.deepEqual([startAt.getDay(), startAt.getHours(), startAt.getMinutes()], [1, 0, 0]);
-        if (index > 0) assert.deepEqual(startAt, weeks[index - 1].endAt);
+        expect([startAt.getDay(), startAt.getHours(), startAt.getMinutes()]).toEqual([1, 0, 0]);
+        if (index > 0) expect(startAt).toEqual(weeks[index - 1].endAt);
       });
     }),
     { seed: 1, numRuns: 300 },
