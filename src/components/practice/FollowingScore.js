@@ -110,13 +110,16 @@ const styles = StyleSheet.create({
   viewport: { flex: 1 },
   content: { alignItems: "center", paddingBottom: spacing.md },
   bar: { position: "absolute" },
+  // Multiplying tints the paper and leaves the notes dark.
   marked: {
+    mixBlendMode: "multiply",
     backgroundColor: `${colors.accent.fill}24`,
     borderBottomWidth: 2,
     borderBottomColor: colors.accent.fill,
   },
   pressed: { backgroundColor: `${colors.primary.fill}24`, borderRadius: HIGHLIGHT_RADIUS },
   cursor: {
+    mixBlendMode: "multiply",
     position: "absolute",
     top: 0,
     left: 0,
