@@ -20,6 +20,9 @@ const DEFAULT_SETTINGS = { ...DEFAULT_CLICK_SETTINGS, sampler: null };
 /** Makes an event that coincides with a change of tempo fall on one side of it. */
 const TIME_EPSILON_SEC = 1e-7;
 
+/** Keeps a chord on an accented click from clipping. */
+const MELODY_GAIN = 0.8;
+
 const getEndBeat = ({ span }) => (span.offsetQuarters + span.lengthQuarters) / span.beatQuarters;
 const getEndTime = (segment) => getTimeAtBeat(segment, getEndBeat(segment));
 
@@ -40,7 +43,7 @@ function buildPluckEvents({ span, spanIndex, startTime, beatsPerSecond }, key) {
   return expandNotesToPlucks(span.notes, options).map(({ offsetSec, ...pluck }) => ({
     time: startTime + offsetSec,
     spanIndex,
-    pluck,
+    pluck: { ...pluck, gain: pluck.gain * MELODY_GAIN },
   }));
 }
 
