@@ -1,5 +1,5 @@
-import path from "node:path";
-import { ROOT_DIRECTORY } from "../../scripts/environment.js";
+import { readFileSync } from "node:fs";
+import { renderPortrait } from "../../server/dev/demoTeachers/portraits.js";
 import {
   addSlot,
   backdateBooking,
@@ -10,6 +10,10 @@ import {
   holdSlot,
 } from "../support/bookings.js";
 import { createAccount, signIn } from "../support/signIn.js";
+
+const DEMO_TEACHERS = JSON.parse(
+  readFileSync(new URL("../../server/dev/demoTeachers/teachers.json", import.meta.url)),
+);
 
 async function createLessons(stack, learner, teacher) {
   const bookLesson = async (hourCount, note) =>
@@ -87,7 +91,8 @@ async function captureTeacher(device) {
     page.waitForEvent("filechooser"),
     findButton(page, "Add a photo").click(),
   ]);
-  await fileChooser.setFiles(path.join(ROOT_DIRECTORY, "assets/images/icon.png"));
+  const buffer = await renderPortrait(DEMO_TEACHERS[1].appearance);
+  await fileChooser.setFiles({ name: "photo.png", mimeType: "image/png", buffer });
   await captureAfter("Change photo", "teaching-profile-photo");
   await page.getByLabel("Price for").fill("5000");
   await findButton(page, "Save profile").click();

@@ -6,6 +6,11 @@ import { openURL } from "expo-linking";
 import { Platform, Pressable } from "react-native";
 import { createBookingServices } from "./bookingServices";
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => {}) }));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -33,9 +38,9 @@ test.each([
 test("the platform's picker reports the chosen time", () => {
   const chosenTime = new Date("2027-01-13T10:30:00Z");
   const onChange = jest.fn();
-  jest
-    .spyOn(DateTimePickerAndroid, "open")
-    .mockImplementation(({ onValueChange }) => onValueChange({}, chosenTime));
+  DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) =>
+    onValueChange({}, chosenTime),
+  );
   render(
     <DatePicker
       label="Start time"
@@ -46,9 +51,8 @@ test("the platform's picker reports the chosen time", () => {
     />,
   );
 
-  const eventName = Platform.select({ ios: "change", android: "press" });
-  const nativeEvent = { timestamp: chosenTime.getTime() };
-  fireEvent(screen.getByLabelText("Start time"), eventName, { nativeEvent });
+  const eventName = Platform.select({ ios: "valueChange", android: "press" });
+  fireEvent(screen.getByLabelText("Start time"), eventName, {}, chosenTime);
 
   expect(onChange).toHaveBeenCalledWith(chosenTime);
 });
