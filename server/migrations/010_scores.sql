@@ -1,4 +1,14 @@
 -- Up Migration
+-- One lexeme per value that a search can filter by, named after the query parameter.
+CREATE FUNCTION get_filter_tags(
+  id text, difficulty integer, era text, key text, kind text, technique_ids text[]
+) RETURNS tsvector
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT array_to_tsvector(
+    ARRAY['id=' || id, 'difficulty=' || difficulty::text, 'era=' || era, 'key=' || key, 'kind=' || kind]
+    || ARRAY(SELECT 'techniqueId=' || unnest(technique_ids)))
+$$;
+
 CREATE TABLE scores (
   id text COLLATE "C" PRIMARY KEY,
   rank integer NOT NULL,
@@ -16,6 +26,8 @@ CREATE TABLE scores (
   tempo_bpm integer NOT NULL CHECK (tempo_bpm BETWEEN 30 AND 240),
   duration_sec integer,
   technique_ids text[] NOT NULL,
+  filter_tags tsvector NOT NULL
+    GENERATED ALWAYS AS (get_filter_tags(id, difficulty, era, key, kind, technique_ids)) STORED,
   cover_image_url text NOT NULL,
   page_image_urls text[] NOT NULL,
   updated_at timestamptz NOT NULL DEFAULT now(),
@@ -36,33 +48,3 @@ CREATE TABLE score_details (
 );
 
 CREATE INDEX score_details_input_hash_index ON score_details (input_hash);
-
--- Every substring of one to three characters within a word, after `prefix`. pg_trgm would miss
--- queries of one or two characters, which most Chinese ones are. As a set-returning SQL query, this
--- function would be JIT-compiled on every call.
-CREATE FUNCTION get_ngrams(prefix text, search_text text) RETURNS tsvector
-LANGUAGE plpgsql IMMUTABLE STRICT AS $$
-DECLARE
-  ngrams text[] := '{}';
-  word text;
-BEGIN
-  FOREACH word IN ARRAY string_to_array(search_text, ' ') LOOP
-    FOR start_index IN 1..length(word) LOOP
-      ngrams := ngrams || ARRAY[
-        prefix || substr(word, start_index, 1),
-        prefix || substr(word, start_index, 2),
-        prefix || substr(word, start_index, 3)
-      ];
-    END LOOP;
-  END LOOP;
-  RETURN array_to_tsvector(ngrams);
-END $$;
-
-CREATE INDEX scores_ngrams_index ON scores
-USING gin ((get_ngrams('t', title_search_text) || get_ngrams('c', composer_search_text)))
-WITH (fastupdate = off);
-
--- Includes every column that a search tests, so that a scan in library order reads no table row.
-CREATE INDEX scores_order_index ON scores (rank, id)
-INCLUDE (title_search_text, composer_search_text, difficulty, era, key, kind, technique_ids)
-WHERE withdrawn_at IS NULL;

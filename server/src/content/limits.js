@@ -9,5 +9,5 @@ export const MAX_SCAN_BYTES = 30 * MEGABYTE;
 export const MAX_SCAN_PIXELS = 65_000_000;
 export const MAX_PAGE_COUNT = 40;
 export const MAX_STORED_SCAN_BYTES = 500_000;
-/** An entry of scores_order_index holds the search text, and a B-tree entry has 2,704 bytes. */
-export const MAX_SEARCH_TEXT_BYTES = 2000;
+/** A B-tree entry has 2,704 bytes, and one of scores_order_index also holds the filter tags. */
+export const MAX_SEARCH_TEXT_BYTES = 1500;

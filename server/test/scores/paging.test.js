@@ -31,11 +31,12 @@ async function listAllIds(query) {
   return ids;
 }
 
-function getExpectedIds({ q, difficulty }) {
+function getExpectedIds({ q, difficulty, key, era }) {
   const containsTerms = (text) => getSearchTerms(q).every((term) => text.includes(term));
   return scores
     .filter((score) => containsTerms(`${score.titleSearchText}\n${score.composerSearchText}`))
     .filter((score) => difficulty.includes(score.difficulty))
+    .filter((score) => (!key || key.includes(score.key)) && (!era || era === score.era))
     .map((score) => ({ ...score, tier: containsTerms(score.titleSearchText) ? 0 : 1 }))
     .sort((a, b) => a.tier - b.tier || a.rank - b.rank || (a.id < b.id ? -1 : 1))
     .map((score) => score.id);
@@ -50,11 +51,19 @@ const queryArbitrary = fc.constantFrom(withdrawnScore, ...scores.slice(0, 200)).
 });
 
 test("the pages of any search hold each match once, in order", async () => {
-  const parameters = fc.record({
-    q: queryArbitrary,
-    difficulty: fc.subarray([1, 2, 3, 4, 5], { minLength: 1 }),
-    limit: fc.integer({ min: 20, max: 100 }),
-  });
+  const parameters = fc.record(
+    {
+      q: fc.oneof(
+        { arbitrary: queryArbitrary, weight: 9 },
+        { arbitrary: fc.constant(""), weight: 1 },
+      ),
+      key: fc.subarray(["D", "C", "G", "F", "A"], { minLength: 1 }),
+      era: fc.constantFrom("classic", "modern"),
+      difficulty: fc.subarray([1, 2, 3, 4, 5], { minLength: 1 }),
+      limit: fc.integer({ min: 20, max: 100 }),
+    },
+    { requiredKeys: ["q", "difficulty", "limit"] },
+  );
   await fc.assert(
     fc.asyncProperty(parameters, async (query) => {
       assert.deepEqual(await listAllIds(query), getExpectedIds(query));
@@ -67,6 +76,15 @@ test("the pages of the whole library omit a withdrawn score", async () => {
   const query = { q: "", difficulty: [1, 2, 3, 4, 5], limit: 100 };
 
   assert.deepEqual(await listAllIds(query), getExpectedIds(query));
+});
+
+test("filters without a query find a score beyond the first scan", async () => {
+  const score = { id: "late", rank: 999_999, kind: "study", techniqueIds: ["pi"] };
+  await insertScore(app.pool, score);
+
+  for (const query of [{ kind: "study" }, { techniqueId: "pi" }, { id: ["late", "it's \\"] }]) {
+    assert.deepEqual(await listAllIds(query), ["late"]);
+  }
 });
 
 test("the n-gram index treats tsquery and LIKE syntax as text", async () => {
