@@ -151,6 +151,15 @@ test("aligns the two hands by beat", () => {
   assert.deepEqual(positions.slice(6), [positions[0], positions[4]]);
 });
 
+test("spaces one hand's sixteenths evenly under the other hand's tremolo sign", () => {
+  const music = `V:1\n"^yao-zhi"A8|]\nV:2\n${"D,/".repeat(16)}|]`;
+  const [first, second, third] = listShapes(music, "digit")
+    .slice(1)
+    .map((digit) => digit.transform.x);
+
+  assert.equal((second - first).toFixed(1), (third - second).toFixed(1));
+});
+
 test("omits the left hand from a line on which it only rests", () => {
   assert.equal(listShapes("V:1\nD8|]\nV:2\nz8|]", "digit").length, 1);
 });

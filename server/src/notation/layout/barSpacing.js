@@ -31,44 +31,66 @@ function getExtents(cell) {
 }
 
 /** A column holds the cells of both hands that start together. */
-function listColumns(hands) {
-  const cells = hands.flat();
-  const startTimes = [...new Set(cells.map((cell) => cell.startTicks))];
-  return startTimes
-    .sort((first, second) => first - second)
-    .map((startTicks) => {
-      const extents = cells.filter((cell) => cell.startTicks === startTicks).map(getExtents);
-      const left = Math.max(...extents.map((extent) => extent.left));
-      return { startTicks, left, right: Math.max(...extents.map((extent) => extent.right)) };
-    });
+function listColumnTicks(hands) {
+  const startTimes = new Set(hands.flat().map((cell) => cell.startTicks));
+  return [...startTimes].sort((first, second) => first - second);
 }
 
-function listGaps(bar, columns, { leadingWidth, trailingWidth }) {
-  const beamTicks = getBeamTicks(bar.metre);
-  const gaps = columns.map(({ startTicks, right }, index) => {
-    const next = columns[index + 1];
-    const endTicks = next?.startTicks ?? bar.offsetTicks + bar.ticks;
+/** Returns the least distance from each of one hand's cells to its next cell or the bar's end. */
+function listCellDistances(cells, bar, trailingWidth) {
+  const extents = cells.map(getExtents);
+  return cells.map(({ startTicks }, index) => {
+    const endTicks = cells[index + 1]?.startTicks ?? bar.offsetTicks + bar.ticks;
+    const clearance =
+      endTicks % getBeamTicks(bar.metre) === 0 ? CLEARANCE_BETWEEN_BEATS : CLEARANCE_IN_BEAT;
+    const followingWidth = cells[index + 1]
+      ? clearance + extents[index + 1].left
+      : BAR_PADDING + trailingWidth;
+    return { startTicks, endTicks, minWidth: extents[index].right + followingWidth };
+  });
+}
+
+/**
+ * A cell's distance is divided among the gaps that it lasts for, so that a wide symbol in one hand
+ * leaves the other hand's shorter notes evenly spaced.
+ */
+function getMinGapWidth(cellDistances, startTicks, endTicks) {
+  const shares = cellDistances
+    .filter((distance) => distance.startTicks <= startTicks && startTicks < distance.endTicks)
+    .map(
+      (distance) =>
+        (distance.minWidth * (endTicks - startTicks)) / (distance.endTicks - distance.startTicks),
+    );
+  return Math.max(...shares);
+}
+
+function listGaps(bar, hands, { columnTicks, leadingWidth, trailingWidth }) {
+  const cellDistances = hands.flatMap((cells) => listCellDistances(cells, bar, trailingWidth));
+  const gaps = columnTicks.map((startTicks, index) => {
+    const isLastGap = index === columnTicks.length - 1;
+    const endTicks = isLastGap ? bar.offsetTicks + bar.ticks : columnTicks[index + 1];
+    const minWidth = getMinGapWidth(cellDistances, startTicks, endTicks);
     const weight = ((endTicks - startTicks) / TICKS_PER_QUARTER) ** 0.75;
     const beatEndWeight = Math.max(weight * 1.05, MIN_BEAT_END_WEIGHT);
-    if (!next)
-      return { minWidth: right + BAR_PADDING + trailingWidth, weight: beatEndWeight * 0.75 };
-    return endTicks % beamTicks === 0
-      ? { minWidth: right + CLEARANCE_BETWEEN_BEATS + next.left, weight: beatEndWeight }
-      : { minWidth: right + CLEARANCE_IN_BEAT + next.left, weight: weight * 0.8 };
+    if (isLastGap) return { minWidth, weight: beatEndWeight * 0.75 };
+    const isBeatEnd = endTicks % getBeamTicks(bar.metre) === 0;
+    return { minWidth, weight: isBeatEnd ? beatEndWeight : weight * 0.8 };
   });
-  return [{ minWidth: leadingWidth + BAR_PADDING + columns[0].left, weight: 0.36 }, ...gaps];
+  const firstLeft = Math.max(...hands.map(([firstCell]) => getExtents(firstCell).left));
+  return [{ minWidth: leadingWidth + BAR_PADDING + firstLeft, weight: 0.36 }, ...gaps];
 }
 
 function measureBar(bar, hands, { previousBar, isLastBar }) {
   const hasNewMetre = previousBar && formatMetre(previousBar.metre) !== formatMetre(bar.metre);
   const metreShape = hasNewMetre ? drawMetre(bar.metre) : null;
   const metreWidth = metreShape ? 2 * getBounds([metreShape]).right + METRE_PADDING : 0;
-  const columns = listColumns(hands);
-  const gaps = listGaps(bar, columns, {
+  const columnTicks = listColumnTicks(hands);
+  const gaps = listGaps(bar, hands, {
+    columnTicks,
     leadingWidth: measureBarline(getOpeningBarline(bar)) + metreWidth,
     trailingWidth: measureBarline(getClosingBarline(bar, { isLastBar })),
   });
-  return { bar, hands, columns, gaps, metreShape, isLastBar };
+  return { bar, hands, columnTicks, gaps, metreShape, isLastBar };
 }
 
 /** Returns `measuredBars`, with drawn cells and gaps, and the spans of each hand. */
@@ -113,10 +135,10 @@ export function justifyBars(measuredBars, lineWidth) {
   }
   let x = 0;
   return measuredBars.map((measuredBar) => {
-    const { gaps, columns, hands } = measuredBar;
+    const { gaps, columnTicks, hands } = measuredBar;
     const left = x;
     const positions = gaps.map((gap) => (x += getGapWidth(gap, low)));
-    const xByTicks = new Map(columns.map((column, index) => [column.startTicks, positions[index]]));
+    const xByTicks = new Map(columnTicks.map((ticks, index) => [ticks, positions[index]]));
     const positionCell = (cell) => ({ ...cell, x: xByTicks.get(cell.startTicks) });
     return { ...measuredBar, left, right: x, hands: hands.map((cells) => cells.map(positionCell)) };
   });
