@@ -1,7 +1,7 @@
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { formatCounts, importContent } from "../src/content/importContent.js";
-import { formatProblems } from "../src/content/ImportError.js";
+import { formatProblems, printNotices } from "../src/content/ImportError.js";
 import { migrateDatabase } from "../src/database/migrate.js";
 import { createPool } from "../src/database/pool.js";
 import { createDatabaseIfMissing } from "./databases.js";
@@ -10,13 +10,20 @@ export const CONTENT_DIRECTORY = fileURLToPath(new URL("../content", import.meta
 
 const PROGRESS_INTERVAL_MS = 2000;
 
-/** Prints each failure, and a progress line at intervals while files are being rendered. */
+/** Prints each failure and notice, and a progress line at intervals while files are being rendered. */
 function createProgressListener(logProgress) {
   let lastLogTimeMs = -Infinity;
-  return function logFileResult({ filePath, status, problems, completedCount, totalCount }) {
-    if (status === "failed") {
-      console.error(formatProblems(path.relative(CONTENT_DIRECTORY, filePath), problems));
-    }
+  return function logFileResult({
+    filePath,
+    status,
+    problems,
+    notices,
+    completedCount,
+    totalCount,
+  }) {
+    const displayPath = path.relative(CONTENT_DIRECTORY, filePath);
+    if (status === "failed") console.error(formatProblems(displayPath, problems));
+    printNotices(displayPath, notices);
     const isChanged = status === "created" || status === "updated";
     if (isChanged && performance.now() - lastLogTimeMs >= PROGRESS_INTERVAL_MS) {
       lastLogTimeMs = performance.now();

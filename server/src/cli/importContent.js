@@ -1,5 +1,5 @@
 import { formatCounts, importContent } from "../content/importContent.js";
-import { formatProblems } from "../content/ImportError.js";
+import { formatProblems, printNotices } from "../content/ImportError.js";
 import {
   formatPath,
   METADATA_OPTIONS,
@@ -20,7 +20,8 @@ pages) and lessons (.lesson.yaml) into the database at DATABASE_URL.
 
 ${METADATA_USAGE}`;
 
-function printResult({ filePath, status, id, isWithdrawn, problems, completedCount, totalCount }) {
+function printResult(result) {
+  const { filePath, status, id, isWithdrawn, problems, completedCount, totalCount } = result;
   const displayPath = formatPath(filePath);
   const prefix = `[${completedCount}/${totalCount}] ${status}`;
   if (status === "failed") {
@@ -32,6 +33,7 @@ function printResult({ filePath, status, id, isWithdrawn, problems, completedCou
   } else {
     console.log(`${prefix} ${id} (${displayPath})`);
   }
+  printNotices(displayPath, result.notices);
 }
 
 async function runImport() {

@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { findSources } from "../content/findSources.js";
-import { formatProblems } from "../content/ImportError.js";
+import { formatProblems, printNotices } from "../content/ImportError.js";
 import { METADATA_FIELDS } from "../content/metadataFields.js";
 import { parseScore } from "../content/parseScore.js";
 import { renderScore } from "../content/renderScore.js";
@@ -36,6 +36,7 @@ async function renderFile(inputPath, overrides) {
   try {
     const input = await readScoreInput(sources[0], overrides);
     const parsedScore = parseScore(input);
+    printNotices(formatPath(input.filePath), parsedScore.notices);
     return { id: parsedScore.metadata.id, ...(await renderScore(parsedScore, input)) };
   } catch (error) {
     if (!error.problems) throw error;

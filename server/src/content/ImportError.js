@@ -20,3 +20,8 @@ export function formatProblems(filePath, problems) {
     )
     .join("\n");
 }
+
+/** Prints one `notice: file: bar N: omission` line per notice. */
+export function printNotices(filePath, notices = []) {
+  for (const notice of notices) console.warn(`notice: ${formatProblems(filePath, [notice])}`);
+}

@@ -32,12 +32,12 @@ async function prepareScore(context, source) {
   const { parseScore } = await import("./parseScore.js");
   const { renderScore } = await import("./renderScore.js");
   const { publishScore } = await import("./publishScore.js");
-  const { metadata, isIdDerived, score } = parseScore(input);
+  const { metadata, isIdDerived, score, notices } = parseScore(input);
   reserveId(context, metadata.id, source.filePath);
   return async () => {
     const rendering = await renderScore({ metadata, score }, input);
     const result = await publishScore(context, { input, metadata, isIdDerived, rendering });
-    return { id: metadata.id, ...result };
+    return { id: metadata.id, notices, ...result };
   };
 }
 
@@ -74,7 +74,8 @@ async function* prepareSources(context, sources) {
  * Imports the scores and lessons at `paths`. A file that fails does not stop the others.
  * `overrides` is metadata by property name. `replace` lets a file take the id of a score that was
  * imported from another file. `pool` may be null in a dry run. `onProgress` receives
- * `{ filePath, status, id, isWithdrawn, problems, completedCount, totalCount }` for each file.
+ * `{ filePath, status, id, isWithdrawn, problems, notices, completedCount, totalCount }` for each
+ * file. `notices` name what a score omits from its file.
  */
 export async function importContent({ paths, onProgress, ...options }) {
   if (options.pool) await assertScoresTable(options.pool);

@@ -23,7 +23,7 @@ function parseMusic(input) {
   const { key, techniqueIds, transposeToKey } = parseValues(input.givenTexts).values;
   if (input.format === "scan") {
     if (transposeToKey) throw new ImportError("a scan cannot be transposed");
-    return { metadata: {}, score: null };
+    return { metadata: {}, score: null, notices: [] };
   }
   if (techniqueIds) {
     throw new ImportError("techniques applies only to scans; mark techniques in the notation");
@@ -42,10 +42,10 @@ function parseMusic(input) {
   return music;
 }
 
-/** Validates a score's input. Returns `{ metadata, isIdDerived, score }`; a scan's score is null. */
+/** Validates a score's input. Returns `{ metadata, isIdDerived, score, notices }`; a scan has no score. */
 export function parseScore(input) {
-  const { metadata: embeddedValues, score } = parseMusic(input);
+  const { metadata: embeddedValues, score, notices } = parseMusic(input);
   const { metadata, isIdDerived, messages } = resolveMetadata(embeddedValues, input.givenTexts);
   if (messages.length > 0) throw new ImportError(...messages);
-  return { metadata, isIdDerived, score };
+  return { metadata, isIdDerived, score, notices };
 }

@@ -8,9 +8,14 @@ function formatProblem({ barNumber, message }) {
 export class NotationError extends Error {
   constructor(problems) {
     const problemsByText = new Map(problems.map((problem) => [formatProblem(problem), problem]));
-    const distinctProblems = [...problemsByText.values()]
-      .sort((first, second) => (first.barNumber ?? -1) - (second.barNumber ?? -1))
-      .slice(0, MAX_PROBLEM_COUNT);
+    const distinctProblems = [...problemsByText.values()].sort(
+      (first, second) => (first.barNumber ?? -1) - (second.barNumber ?? -1),
+    );
+    const unlistedCount = distinctProblems.splice(MAX_PROBLEM_COUNT).length;
+    if (unlistedCount > 0) {
+      const message = `the list stops at ${MAX_PROBLEM_COUNT} problems; later bars have ${unlistedCount} more`;
+      distinctProblems.push({ barNumber: null, message });
+    }
     super(distinctProblems.map(formatProblem).join("\n"));
     this.name = "NotationError";
     this.problems = distinctProblems;

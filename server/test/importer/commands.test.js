@@ -51,6 +51,20 @@ test("content:import --dry-run needs no database", async (t) => {
   assert.match(stdout, /nothing stored: 1 valid/);
 });
 
+test("content:import and content:preview print what a score omits from its file", async (t) => {
+  const cwd = await createDirectory(t, { "a.abc": createAbc({ music: 'D E | "D"F A |]' }) });
+
+  for (const scriptArguments of [
+    ["content:import", "--", "a.abc", "--dry-run"],
+    ["content:preview", "--", "a.abc", "--output", "output"],
+  ]) {
+    const { status, stderr } = runScript(scriptArguments, { cwd, databaseUrl: null });
+
+    assert.equal(status, 0);
+    assert.match(stderr, /^notice: a\.abc: bar 2: chord symbols .* omitted$/m);
+  }
+});
+
 test("content:import stores nothing when npm consumes --dry-run", async (t) => {
   const cwd = await createDirectory(t, { "a.abc": createAbc({ id: "consumed" }) });
 

@@ -239,3 +239,16 @@ test("imports a lesson, and refuses a second one with its id", async (t) => {
 
   assert.deepEqual(getStatuses(await importFiles(t, files, { pool })), ["created", "failed"]);
 });
+
+for (const [description, music] of [
+  ["a wrong bar", "K:D\nD E | F A B | D E |]"],
+  ["an unsupported key", "K:Eb\nE F |]"],
+]) {
+  test(`lists missing metadata together with ${description}`, async (t) => {
+    const problems = await listProblems(t, { "a.abc": `T:Tune\nM:2/4\nL:1/4\nQ:1/4=60\n${music}` });
+
+    assert.match(problems, /lasts 3 quarter notes|--transpose-to/);
+    assert.match(problems, /composer is missing/);
+    assert.doesNotMatch(problems, /(title|tempo|key) is missing/);
+  });
+}

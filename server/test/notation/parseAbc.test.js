@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { parseAbc } from "../../src/notation/index.js";
+import { listPlaybackNotes, parseAbc } from "../../src/notation/index.js";
 import { createAbc, listMidis, listNotes, matchProblem, parseMusic } from "./fixtures.js";
 
 test("reads standard and custom metadata fields", () => {
@@ -109,11 +109,11 @@ const REFUSALS = [
   ["a jump", "D8|D8 !D.C.!|]", 2, /D\.C\./],
   ["a jump in words", 'D8|"_D.C. al Fine"D8|]', 2, /D\.C\./],
   ["an ornament", "D8|!trill!D8|]", 2, /!trill!/],
-  ["a chord symbol", '"Am"D8|]', 1, /chord symbols/],
+  ["a misspelt technique without a position", '"Dacuo"[DA]8|]', 1, /unknown technique id/],
+  ["a wrong metre", "D4|D4|D4|D4|]", 1, /most bars last 2 quarter notes.*time signature/],
   ["an overlay", "D8|D8 & F8|]", 2, /overlays/],
   ["a microtone", "^/D8|]", 1, /microtones/],
   ["an unknown character", "D8|D4 ？E4|D8|]", 2, /Unknown character at "？"/],
-  ["lyrics", "D8|]\nw: la", null, /lyrics/],
   ["a second tune", "D8|]\n\nX:2\nK:D\nD8|]", null, /several tunes/],
   ["a transposing voice", "V:1 transpose=2\nD8|]", null, /sounding pitches/],
   ["an overlong direction", `"_${"a".repeat(121)}"D8|]`, 1, /more than 120 characters/],
@@ -126,6 +126,30 @@ for (const [description, music, barNumber, messagePattern] of REFUSALS) {
     assert.throws(() => parseMusic(music), matchProblem(barNumber, messagePattern));
   });
 }
+
+const OMISSIONS = [
+  ["lyrics", "D8|E8|]\nw: la la", null],
+  ["chord symbols", 'D8|"F#m7/C#"E8|]', 2],
+  ["finger numbers", "D8|!3!E8|]", 2],
+  ["signs for other instruments", "D8|!upbow!E8|]", 2],
+];
+
+for (const [description, music, barNumber] of OMISSIONS) {
+  test(`omits ${description} with a notice, and keeps the music`, () => {
+    const { score, notices } = parseMusic(music);
+
+    assert.deepEqual(
+      notices.map((notice) => notice.barNumber),
+      [barNumber],
+    );
+    assert.match(notices[0].message, new RegExp(`^${description}.* omitted`));
+    assert.deepEqual(listPlaybackNotes(score), listNotes("D8|E8|]"));
+  });
+}
+
+test("counts the problems that it does not list", () => {
+  assert.throws(() => parseMusic("A,,,8|".repeat(53)), matchProblem(null, /3 more/));
+});
 
 test("names the transposition option for an unsupported key", () => {
   assert.throws(() => parseMusic("E8|]", { key: "Eb" }), matchProblem(null, /Eb.*--transpose/));

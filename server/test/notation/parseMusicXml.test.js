@@ -17,6 +17,10 @@ function createDirection(type, sound = "") {
   return `<direction><direction-type>${type}</direction-type>${sound}</direction>`;
 }
 
+function createFingering(text) {
+  return `<notations><technical><fingering>${text}</fingering></technical></notations>`;
+}
+
 function createBackup(duration) {
   return `<backup><duration>${duration}</duration></backup>`;
 }
@@ -186,6 +190,10 @@ test("reads techniques from words and from standard notations", () => {
   );
 });
 
+test("reads a technique from a fingering", () => {
+  assertSameNotes([createNote("A4", 24, createFingering("抹"))], '"^mo"A4|]');
+});
+
 test("keeps dynamics and words as directions", () => {
   const words = createDirection("<words>rit.</words>", '<sound tempo="40"/>');
   const dynamics = createDirection("<dynamics><mf/></dynamics>");
@@ -198,13 +206,50 @@ test("keeps dynamics and words as directions", () => {
   assert.deepEqual(score.bars[1].hands[0][0].directions, ["mf", "rit."]);
 });
 
+const OMISSIONS = [
+  ["lyrics", createNote("D4", 24, "<lyric><text>la</text></lyric>")],
+  [
+    "chord symbols",
+    `<harmony><root><root-step>D</root-step></root><kind>major</kind></harmony>${HALF_NOTE}`,
+  ],
+  ["finger numbers", createNote("D4", 24, createFingering("3"))],
+  ["signs for other instruments", createDirection('<pedal type="start"/>') + HALF_NOTE],
+];
+
+for (const [description, measure] of OMISSIONS) {
+  test(`omits ${description} with one notice, and keeps the music`, () => {
+    const { score, notices } = parseMeasures([HALF_NOTE, measure, measure]);
+
+    assert.deepEqual(
+      notices.map((notice) => notice.barNumber),
+      [2],
+    );
+    assert.match(notices[0].message, new RegExp(`^${description}.* omitted`));
+    assert.deepEqual(listPlaybackNotes(score), listNotes("D4|D4|D4|]", { metre: "2/4" }));
+  });
+}
+
 const REFUSALS = [
   ["a short measure", createNote("D4", 18), /lasts 1.5 quarter notes, expected 2/],
-  ["lyrics", createNote("D4", 24, "<lyric><text>la</text></lyric>"), /lyrics/],
+  [
+    "a misspelt fingering",
+    createNote("D4", 24, createFingering("tou")),
+    /"tou" is not a technique/,
+  ],
+  [
+    "a custom symbol",
+    createNote("D4", 24, '<notations><other-notation type="single" smufl="a"/></notations>'),
+    /<other-notation>/,
+  ],
+  [
+    "a custom direction",
+    createDirection('<other-direction smufl="a"/>') + HALF_NOTE,
+    /<other-direction>/,
+  ],
+  ["a crossed notehead", createNote("D4", 24, "<notehead>x</notehead>"), /notehead "x"/],
   ["a key change", `<attributes><key><fifths>1</fifths></key></attributes>${HALF_NOTE}`, /key/],
   ["a tempo change", `<sound tempo="120"/>${HALF_NOTE}`, /tempo changes/],
   ["a jump", HALF_NOTE + createDirection("<words>D.C. al Fine</words>"), /D\.C\./],
-  ["a pedal mark", createDirection('<pedal type="start"/>') + HALF_NOTE, /<pedal>/],
   ["an unpitched note", "<note><unpitched/><duration>24</duration></note>", /unpitched/],
   ["a microtone", HALF_NOTE.replace("<alter>0", "<alter>0.5"), /microtones/],
   ["a grace note after the last note", HALF_NOTE + createNote("E4", 0), /grace notes must lead/],

@@ -51,14 +51,14 @@ function readTextField(value) {
   return collapseWhitespace([value ?? []].flat().join(" "));
 }
 
-/** Parses and validates one ABC tune. Returns `{ metadata, score }` or throws a NotationError. */
+/** Parses and validates one ABC tune. Returns `{ metadata, score, notices }` or throws a NotationError. */
 export function parseAbc(text, options) {
   if (text.length > MAX_TEXT_LENGTH) {
     throw createFileError(
       `the tune has ${text.length} characters; the limit is ${MAX_TEXT_LENGTH}`,
     );
   }
-  const { header, voices, customFields, problems } = splitVoices(text);
+  const { header, voices, customFields, problems, omissions } = splitVoices(text);
   if (voices.length === 0) throw createFileError("the score has no notes");
   assertHandCount(voices.length);
   const parsedVoices = voices.map((music, voiceIndex) => readVoice(header, music, voiceIndex));
@@ -79,6 +79,7 @@ export function parseAbc(text, options) {
       fifths: reader.fifths,
       tempo: reader.tempo,
       problems: [...problems, ...headerProblems, ...custom.problems],
+      omissions,
     },
     options,
   );

@@ -1,4 +1,5 @@
 import { createFileError } from "../notationError.js";
+import { OMISSIONS } from "../score/omissions.js";
 
 const FIELD_PATTERN = /^([A-Za-z+]):(.*)$/;
 const INLINE_FIELD_NAMES = ["K", "L", "M", "P", "Q", "V"];
@@ -6,7 +7,8 @@ const CUSTOM_FIELD_PATTERN = /^%%yanzhu:(\S+)(.*)$/i;
 const CONTENT_DIRECTIVE_PATTERN =
   /^(%%|I:)\s*((MIDI\s+)?transpose|propagate-accidentals|text|center|begintext|abc-include)\b/i;
 const TRANSPOSING_FIELD_PATTERN = /(^|\[)[KV]:[^\]]*((transpose|octave|shift|sound)=|[a-z][+-]8)/;
-const UNSUPPORTED_FIELD_NAMES = { m: "macros", s: "symbol lines", w: "lyrics", W: "lyrics" };
+const UNSUPPORTED_FIELD_NAMES = { m: "macros", s: "symbol lines" };
+const LYRICS_PATTERN = /^w:/i;
 
 function removeComment(line) {
   return line
@@ -61,6 +63,7 @@ export function splitVoices(text) {
   let hasMusic = false;
 
   for (const line of lines.map(removeComment).filter(Boolean)) {
+    if (LYRICS_PATTERN.test(line)) continue;
     const [, name, value] = FIELD_PATTERN.exec(line) ?? [];
     const isMusic = !name || (keyLine && /^[A-Ga-gxz]:[|:]/.test(line));
     if (isMusic) {
@@ -85,5 +88,6 @@ export function splitVoices(text) {
       return match ? [match.slice(1)] : [];
     }),
     problems: lines.map(getLineProblem).filter(Boolean),
+    omissions: lines.some((line) => LYRICS_PATTERN.test(line)) ? [OMISSIONS.lyrics] : [],
   };
 }

@@ -62,7 +62,8 @@ export class VoiceReader {
       else if (element.el_type === "part") this.#pendingWords.push(element.title);
     }
     for (const element of voices.slice(1).flat()) {
-      if (element.pitches) this.addProblem(element.startChar, "overlays (&) are not supported");
+      if (element.pitches)
+        this.addProblem(element.startChar, "overlays (&) are not supported; use chords or V:2");
     }
   }
 
@@ -189,6 +190,7 @@ export class VoiceReader {
     const previousBar = this.bars.at(-1);
     if (previousBar) {
       previousBar.problems.push(...this.#bar.problems.splice(0));
+      previousBar.omissions.push(...this.#bar.omissions.splice(0));
       if (type === "bar_right_repeat" || type === "bar_dbl_repeat") previousBar.playCount = 2;
       if (DOUBLE_BARLINES.includes(type)) previousBar.hasDoubleBarline = true;
     }

@@ -1,4 +1,5 @@
-import { addDirection, REFUSALS } from "../score/sourceText.js";
+import { OMISSIONS } from "../score/omissions.js";
+import { addDirection, describeUnsupportedSign, REFUSALS } from "../score/sourceText.js";
 import { findTechniqueId } from "../techniques.js";
 
 const ARTICULATIONS = {
@@ -14,6 +15,27 @@ const HAIRPINS = { crescendo: "cresc.", diminuendo: "dim." };
 const RHYTHM_NOTATIONS = ["tied", "slur", "tuplet"];
 /** Pitches under an octave line are already sounding pitches; the other lines extend words. */
 const LINE_DIRECTIONS = ["octave-shift", "dashes", "bracket"];
+const OTHER_INSTRUMENT_SIGNS = [
+  "pedal",
+  "up-bow",
+  "down-bow",
+  "breath-mark",
+  "string",
+  "fret",
+  "open-string",
+];
+const FINGER_NUMBER_PATTERN = /^[\d\s()-]*$/;
+
+function addUnsupportedSign(bar, name) {
+  if (OTHER_INSTRUMENT_SIGNS.includes(name)) bar.omissions.push(OMISSIONS.otherInstrumentSigns);
+  else bar.problems.push(describeUnsupportedSign(`<${name}>`));
+}
+
+/** A fingering in letters must be a technique, so that a misspelt id is refused and not omitted. */
+function addUnknownFingering(bar, text) {
+  if (FINGER_NUMBER_PATTERN.test(text)) bar.omissions.push(OMISSIONS.fingerNumbers);
+  else bar.problems.push(`fingering "${text}" is not a technique id; correct or remove it`);
+}
 
 function findNotationTechniqueId(notation) {
   if (notation.type === "arpeggiate") return "pa-yin";
@@ -22,7 +44,7 @@ function findNotationTechniqueId(notation) {
   if (notation.ornament === "tremolo" && !["start", "stop"].includes(notation.tremoloType)) {
     return "yao-zhi";
   }
-  return findTechniqueId(notation.fingering ?? notation.text ?? "");
+  return findTechniqueId(notation.text ?? "");
 }
 
 /** Adds one child of a note's `<notations>` to `event`, or a problem to `bar`. */
@@ -34,9 +56,9 @@ export function addNotation(event, bar, notation) {
   else if (type === "fermata") event.articulations.push("fermata");
   else if (type === "dynamics") event.directions.push(...notation.dynamics);
   else if (articulation in ARTICULATIONS) event.articulations.push(...ARTICULATIONS[articulation]);
-  else if (ornament !== "empty") {
-    bar.problems.push(`<${articulation ?? ornament ?? technical ?? type}> is not supported`);
-  }
+  else if (technical === "fingering") addUnknownFingering(bar, notation.text ?? "");
+  else if (ornament !== "empty")
+    addUnsupportedSign(bar, articulation ?? ornament ?? technical ?? type);
 }
 
 /** Words that are all technique names mark those techniques; other words are printed. */
@@ -55,5 +77,5 @@ export function addDirectionType(event, bar, { kind, text, value, otherDynamics,
   else if (kind === "dynamics") addDirection(event, bar, value ?? otherDynamics ?? "");
   else if (kind === "wedge") addDirection(event, bar, HAIRPINS[type] ?? "");
   else if (kind === "segno" || kind === "coda") bar.problems.push(REFUSALS.jump);
-  else if (!LINE_DIRECTIONS.includes(kind)) bar.problems.push(`<${kind}> is not supported`);
+  else if (!LINE_DIRECTIONS.includes(kind)) addUnsupportedSign(bar, kind);
 }

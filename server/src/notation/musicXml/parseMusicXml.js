@@ -4,9 +4,14 @@ import { buildScore } from "../score/buildScore.js";
 import { assertBarCounts, assertHandCount } from "../score/limits.js";
 import { getMetreTicks } from "../score/metres.js";
 import { TICKS_PER_QUARTER } from "../score/model.js";
-import { collapseWhitespace, readCustomFields } from "../score/sourceText.js";
+import {
+  collapseWhitespace,
+  describeUnsupportedSign,
+  readCustomFields,
+} from "../score/sourceText.js";
 import { PartReader } from "./partReader.js";
 import { createStaffEvents } from "./staffEvents.js";
+import { listUnreadSigns } from "./unreadSigns.js";
 
 const MAX_ENTRIES_PER_MEASURE = 600;
 const CUSTOM_FIELD_PREFIX = "yanzhu:";
@@ -79,7 +84,7 @@ function readStaff(parts, { measures }, staff) {
   });
 }
 
-/** Parses and validates MusicXML. Returns `{ metadata, score }` or throws a NotationError. */
+/** Parses and validates MusicXML. Returns `{ metadata, score, notices }` or throws a NotationError. */
 export function parseMusicXml(xmlText, options) {
   const document = parseDocument(xmlText);
   if (document.parts.length === 0) throw createFileError("the score has no notes");
@@ -89,6 +94,9 @@ export function parseMusicXml(xmlText, options) {
   const hands = parts.flatMap((part) =>
     Array.from({ length: part.reader.staffCount }, (_, index) => readStaff(parts, part, index + 1)),
   );
+  for (const { measureIndex, name } of listUnreadSigns(xmlText)) {
+    hands[0].at(measureIndex)?.problems.push(describeUnsupportedSign(`<${name}>`));
+  }
   const { fifths, tempo } = parts[0].reader;
   return buildScore({ ...readMetadata(document), hands, fifths, tempo }, options);
 }

@@ -1,6 +1,12 @@
 import { createSourceBar, SHORTEST_NOTE_TICKS, TICKS_PER_QUARTER } from "../score/model.js";
+import { OMISSIONS } from "../score/omissions.js";
 import { getMidi } from "../score/pitches.js";
-import { isSameTempo, parseEndingNumbers, REFUSALS } from "../score/sourceText.js";
+import {
+  describeUnsupportedSign,
+  isSameTempo,
+  parseEndingNumbers,
+  REFUSALS,
+} from "../score/sourceText.js";
 
 /**
  * @typedef {object} TimedNote A `<note>` with its position in the measure.
@@ -14,6 +20,8 @@ import { isSameTempo, parseEndingNumbers, REFUSALS } from "../score/sourceText.j
 
 const NOTE_TYPES = ["breve", "whole", "half", "quarter", "eighth", "16th", "32nd", "64th"];
 const DOUBLE_BAR_STYLES = ["light-light", "light-heavy"];
+/** These mean a muted note, a harmonic or a strum, so the written pitch is not what sounds. */
+const EFFECT_NOTEHEADS = ["x", "cross", "circle-x", "diamond", "slash"];
 const JUMP_ATTRIBUTES = ["dacapo", "dalsegno", "tocoda", "fine"];
 const METRONOME_TEXT_PATTERN = /=\s*(c(a|irca)?\.?\s*)?\d/;
 
@@ -83,7 +91,7 @@ export class PartReader {
     else if (entry.type === "direction" || entry.type === "sound") this.#readDirection(entry);
     else if (entry.type === "backup") this.#moveCursor(-entry.duration);
     else if (entry.type === "forward") this.#moveCursor(entry.duration);
-    else if (entry.type !== "grouping") this.#addProblem(REFUSALS.chordSymbol);
+    else if (entry.type !== "grouping") this.#measure.bar.omissions.push(OMISSIONS.chordSymbols);
   }
 
   /** Snaps to a 64th note, because programs round the durations of tuplets. */
@@ -124,18 +132,23 @@ export class PartReader {
 
   #readNote(note) {
     const { notes, bar } = this.#measure;
-    if (note.lyrics) this.#addProblem(REFUSALS.lyrics);
-    if (note.cue && !note.grace) this.#addProblem("cue notes are not supported");
-    if (!note.pitch && !note.rest) this.#addProblem("unpitched notes are not supported");
+    if (note.lyrics) bar.omissions.push(OMISSIONS.lyrics);
+    if (note.cue && !note.grace) this.#addProblem("cue notes are not supported; remove them");
+    if (!note.pitch && !note.rest)
+      this.#addProblem("unpitched notes are not supported; remove them");
+    const notehead = note.notehead?.value;
+    if (EFFECT_NOTEHEADS.includes(notehead)) {
+      this.#addProblem(describeUnsupportedSign(`the notehead "${notehead}"`));
+    }
     const midi = note.pitch ? this.#readMidi(note) : null;
     if (note.grace) {
-      if (note.chord) this.#addProblem("grace chords are not supported");
+      if (note.chord) this.#addProblem("grace chords are not supported; keep one note of each");
       if (midi !== null) this.#graces.push({ note, midi });
       return;
     }
     const ticks = this.#readTicks(note);
     if (!(ticks > 0)) {
-      this.#addProblem("a note has no duration");
+      this.#addProblem("a note has no duration; give it one, or make it a grace note");
       return;
     }
     const isChordNote = note.chord && notes.length > 0;

@@ -68,7 +68,9 @@ function readTuplet(soundingNotes, ticks, bar) {
   const tupletNotes = soundingNotes.filter(({ note }) => note.timeModification);
   if (tupletNotes.length === 0) return null;
   if (tupletNotes.some((timedNote) => timedNote.ticks !== ticks)) {
-    bar.problems.push("a tuplet overlaps another rhythm on the same staff");
+    bar.problems.push(
+      "a tuplet overlaps another rhythm on the same staff; move one voice to the other staff",
+    );
   }
   const marks = listNotations(tupletNotes, "tuplet");
   const { actualNotes, normalNotes } = tupletNotes[0].note.timeModification;
@@ -108,7 +110,7 @@ function createSlice(notes, { startTicks, ticks }, bar) {
   });
   for (const notation of listNotations(startingNotes)) addNotation(event, bar, notation);
   if (listNotations(graces).some(({ type }) => type !== "slur")) {
-    bar.problems.push("markings on grace notes are not supported");
+    bar.problems.push("markings on grace notes are not supported; move them to the main note");
   }
   return event;
 }

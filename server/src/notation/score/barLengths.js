@@ -1,6 +1,8 @@
 import { formatMetre, getMetreTicks } from "./metres.js";
 import { HAND_NAMES, sumTicks, TICKS_PER_QUARTER } from "./model.js";
 
+const MIN_WRONG_METRE_BAR_COUNT = 4;
+
 function formatQuarters(ticks) {
   return Number((ticks / TICKS_PER_QUARTER).toFixed(3));
 }
@@ -35,8 +37,27 @@ export function numberBars(bars) {
   });
 }
 
-/** Records a problem on each bar whose hands do not fill it. */
+/** Returns the bars that share one wrong length when they are most of the score, or undefined. */
+function findBarsInWrongMetre(bars) {
+  const barsByTicks = new Map();
+  for (const bar of bars.filter(({ ticks, metre }) => ticks !== getMetreTicks(metre))) {
+    barsByTicks.set(bar.ticks, [...(barsByTicks.get(bar.ticks) ?? []), bar]);
+  }
+  const minCount = Math.max(MIN_WRONG_METRE_BAR_COUNT, bars.length / 2);
+  return [...barsByTicks.values()].find((equalBars) => equalBars.length >= minCount);
+}
+
+/** Records a problem on each bar whose hands do not fill it, or one problem for a wrong metre. */
 export function checkBarLengths(bars) {
+  const wrongBars = findBarsInWrongMetre(bars);
+  if (wrongBars) {
+    const { ticks, metre, problems } = wrongBars.find((bar) => bar.number > 0);
+    problems.push(
+      `most bars last ${formatQuarters(ticks)} quarter notes, but the metre is ` +
+        `${formatMetre(metre)}; correct the time signature`,
+    );
+    return;
+  }
   const pickups = bars.filter((bar) => bar.offsetTicks > 0);
   bars.forEach((bar, barIndex) => {
     const isCompletedByPickup =
@@ -47,9 +68,11 @@ export function checkBarLengths(bars) {
       const ticks = sumTicks(events);
       if (ticks === expectedTicks) return;
       const subject = bar.hands.length > 1 ? `the ${HAND_NAMES[handIndex]} hand` : "the bar";
+      const fix = ticks < expectedTicks ? "add rests" : "move the barline";
       bar.problems.push(
         `${subject} lasts ${formatQuarters(ticks)} quarter notes, expected ` +
-          `${formatQuarters(expectedTicks)} in ${formatMetre(bar.metre)}`,
+          `${formatQuarters(expectedTicks)} in ${formatMetre(bar.metre)}; ` +
+          `correct a note's length, ${fix} or change the metre`,
       );
     });
   });

@@ -5,6 +5,7 @@ import { resolveKey } from "./keys.js";
 import { assertBarCounts, MAX_DIRECTIONS_PER_BAR, MAX_EVENTS_PER_BAR } from "./limits.js";
 import { formatMetre, getBeatQuarters, isSupportedMetre } from "./metres.js";
 import { isRest } from "./model.js";
+import { listOmissionNotices } from "./omissions.js";
 import { checkRepeats, getBarOrder, markEndings } from "./repeats.js";
 
 function assertHasNotes(hands) {
@@ -38,13 +39,14 @@ function mergeHands(hands, semitones) {
       endingNumbers: handBars.find((bar) => bar.endingNumbers.length > 0)?.endingNumbers ?? [],
       hasDoubleBarline: handBars.some((bar) => bar.hasDoubleBarline),
       problems: handBars.flatMap((bar) => bar.problems),
+      omissions: handBars.flatMap((bar) => bar.omissions),
     };
   });
 }
 
 /** Returns why the other checks cannot run on `bar`, or undefined. */
 function getStructuralProblem({ metre, hands }) {
-  if (!metre) return "the bar has no metre; free metre is not supported";
+  if (!metre) return "the bar has no metre; free metre is not supported, so add a time signature";
   if (!isSupportedMetre(metre)) return `metre ${formatMetre(metre)} is not supported`;
   if (hands.some((events) => events.length > MAX_EVENTS_PER_BAR)) {
     return `the bar has more than ${MAX_EVENTS_PER_BAR} notes in one hand`;
@@ -56,20 +58,21 @@ function getStructuralProblem({ metre, hands }) {
 
 /** Restates `tempo` in a beat of `metre`, so that the metronome's BPM counts its clicks. */
 function resolveTempo(tempo, metre) {
-  const tempoBeatQuarters = getBeatQuarters(metre, tempo?.beatQuarters);
+  const tempoBeatQuarters = metre ? getBeatQuarters(metre, tempo?.beatQuarters) : 1;
   const tempoBpm = tempo && Math.round((tempo.bpm * tempo.beatQuarters) / tempoBeatQuarters);
   return { tempoBeatQuarters, tempoBpm };
 }
 
-/**
- * Validates a parser's output and returns `{ metadata, score }`, or throws a NotationError.
- * `hands` is SourceBar[][]; `tempo` is `{ bpm, beatQuarters }`; `problems` concern the whole file.
- */
-export function buildScore({ metadata, hands, fifths, tempo, problems }, { transposeToKey } = {}) {
+function omitBlankValues(values) {
+  return Object.fromEntries(
+    Object.entries(values).filter(([, value]) => value !== undefined && value !== ""),
+  );
+}
+
+function buildCheckedScore({ hands, problems, tempoBeatQuarters, ...keyOptions }) {
   assertHasNotes(hands);
   assertBarCounts(hands.map((bars) => bars.length));
-  const { tonic, ...fileMetadata } = metadata;
-  const { key, tonicMidi, semitones } = resolveKey({ fifths, tonic, transposeToKey });
+  const { key, tonicMidi, semitones } = resolveKey(keyOptions);
   const bars = mergeHands(hands, semitones);
 
   const malformedIndex = bars.findIndex(getStructuralProblem);
@@ -81,7 +84,6 @@ export function buildScore({ metadata, hands, fifths, tempo, problems }, { trans
 
   numberBars(bars);
   markEndings(bars);
-  const { tempoBeatQuarters, tempoBpm } = resolveTempo(tempo, bars[0].metre);
   const score = { key, tonicMidi, tempoBeatQuarters, bars, barOrder: getBarOrder(bars) };
   checkBarLengths(bars);
   checkRepeats(bars, score.barOrder);
@@ -92,9 +94,33 @@ export function buildScore({ metadata, hands, fifths, tempo, problems }, { trans
     ...bars.flatMap((bar) => bar.problems.map((message) => ({ barNumber: bar.number, message }))),
   ];
   if (allProblems.length > 0) throw new NotationError(allProblems);
+  return score;
+}
 
-  const givenEntries = Object.entries({ ...fileMetadata, key, tempoBpm }).filter(
-    ([, value]) => value !== undefined && value !== "",
-  );
-  return { metadata: Object.fromEntries(givenEntries), score };
+/**
+ * Validates a parser's output and returns `{ metadata, score, notices }`, or throws a NotationError
+ * that carries `metadata`. `hands` is SourceBar[][]; `tempo` is `{ bpm, beatQuarters }`; `problems`
+ * and `omissions` concern the whole file.
+ */
+export function buildScore(parsedFile, { transposeToKey } = {}) {
+  const { hands, fifths, tempo, problems, omissions = [] } = parsedFile;
+  const { tonic, ...fileMetadata } = parsedFile.metadata;
+  const { tempoBeatQuarters, tempoBpm } = resolveTempo(tempo, hands[0][0]?.metre);
+  const metadata = omitBlankValues({ ...fileMetadata, tempoBpm });
+  let score;
+  try {
+    score = buildCheckedScore({
+      hands,
+      problems,
+      tempoBeatQuarters,
+      fifths,
+      tonic,
+      transposeToKey,
+    });
+  } catch (error) {
+    if (error instanceof NotationError) error.metadata = metadata;
+    throw error;
+  }
+  const notices = listOmissionNotices(score.bars, omissions);
+  return { metadata: { ...metadata, key: score.key }, score, notices };
 }

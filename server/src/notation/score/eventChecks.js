@@ -11,11 +11,11 @@ function* listPitchProblems(event, key) {
     if (findStringMidi(key, midi) !== null) continue;
     const strings = getStringMidiNotes(key);
     const range = `${formatPitch(strings[0])} to ${formatPitch(strings.at(-1))}`;
-    yield `${formatPitch(midi)} is outside the strings of key ${key}, ${range}`;
+    yield `${formatPitch(midi)} is outside the strings of key ${key}, ${range}; move it by an octave`;
   }
   const stringMidis = midis.map((midi) => findStringMidi(key, midi) ?? midi);
   if (new Set(stringMidis).size < midis.length) {
-    yield `chord ${midis.map(formatPitch).join(" ")} needs one string for two notes`;
+    yield `chord ${midis.map(formatPitch).join(" ")} needs one string for two notes; remove one, or move it by an octave`;
   }
   if (midis.length > MAX_CHORD_SIZE) {
     yield `a chord has ${midis.length} notes; one hand plays at most ${MAX_CHORD_SIZE}`;
@@ -73,7 +73,9 @@ function checkSuccessors(score, handIndex) {
   for (const { event, bar } of performedEvents) {
     for (const pitch of event.pitches) {
       if (!pitch.isTied || resolvedPitches.has(pitch)) continue;
-      bar.problems.push(`the tie from ${formatPitch(pitch.midi)} is not followed by that pitch`);
+      bar.problems.push(
+        `the tie from ${formatPitch(pitch.midi)} is not followed by that pitch; remove it, or make it a slur`,
+      );
     }
   }
 }
@@ -91,7 +93,10 @@ function checkSlurs(bars, handIndex) {
       }
     }
   }
-  for (const bar of startBars) bar.problems.push("the slur that starts here has no end");
+  for (const bar of startBars)
+    bar.problems.push(
+      "the slur that starts here has no end; end it on the same staff, or remove it",
+    );
 }
 
 /** Records a problem on each bar with an event that cannot be played or notated. */

@@ -11,7 +11,9 @@ export const MAX_DIRECTIONS_PER_BAR = 16;
 
 export function assertHandCount(handCount) {
   if (handCount > HAND_NAMES.length) {
-    throw createFileError(`the score has ${handCount} voices or staves; the limit is 2`);
+    throw createFileError(
+      `the score has ${handCount} voices or staves; the limit is 2, so export the guzheng part alone`,
+    );
   }
 }
 

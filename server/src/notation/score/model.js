@@ -21,6 +21,7 @@
  * @property {number[]} endingNumbers The passes of the ending that starts at this bar.
  * @property {boolean} hasDoubleBarline
  * @property {string[]} problems Constructs that the parser cannot represent.
+ * @property {string[]} omissions Values of OMISSIONS that the bar holds in the file.
  *
  * @typedef {object} Score
  * @property {string} key
@@ -60,6 +61,7 @@ export function createSourceBar(properties) {
     endingNumbers: [],
     hasDoubleBarline: false,
     problems: [],
+    omissions: [],
     ...properties,
   };
 }

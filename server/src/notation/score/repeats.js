@@ -77,7 +77,8 @@ export function checkRepeats(bars, barOrder) {
         .slice(barIndex)
         .find((other) => other.playCount > 1 || (other !== bar && other.isRepeatStart));
       const isClosed = nextSignBar && (nextSignBar === bar || !nextSignBar.isRepeatStart);
-      if (!isClosed) bar.problems.push("the repeat that starts here has no closing repeat sign");
+      if (!isClosed)
+        bar.problems.push("the repeat that starts here has no closing repeat sign; add one");
     }
   });
 }

@@ -19,12 +19,14 @@ export const REFUSALS = {
   jump: "D.C., D.S., segno, coda and fine are not supported; use repeats or write the bars out",
   keyChange: "the key changes; a score has one tuning, so use accidentals or split the score",
   tempoChange: "the tempo changes; a score has one tempo, so use words or split the score",
-  lyrics: "lyrics are not supported; remove them",
-  chordSymbol: "chord symbols are not supported; remove them",
-  microtone: "microtones are not supported",
-  chordLengths: "the notes of a chord have different lengths",
-  trailingGrace: "grace notes must lead into a note in the same bar",
+  microtone: "microtones are not supported; write the nearest semitone",
+  chordLengths: "the notes of a chord have different lengths; tie the longer ones instead",
+  trailingGrace: "grace notes must lead into a note in the same bar; move them before a note",
 };
+
+export function describeUnsupportedSign(name) {
+  return `${name} is not supported; remove it, or write it out as notes or a technique`;
+}
 
 /** Converts `[name, value]` pairs of `yanzhu:` fields to metadata, and lists the unknown names. */
 export function readCustomFields(fields) {
