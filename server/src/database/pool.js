@@ -1,5 +1,6 @@
 import pg from "pg";
 import { isConnectionError } from "./connectionErrors.js";
+import { PreparingClient } from "./PreparingClient.js";
 
 const CONNECTION_TIMEOUT_MS = 5000;
 // PostgreSQL cancels a slow statement itself. The client's later timeout covers a silent network.
@@ -18,6 +19,7 @@ function createTimeoutOptions(statementTimeoutMs) {
 /** Without `statementTimeoutMs`, as in migrations and imports, a statement may run for any time. */
 export function createPool({ databaseUrl, databasePoolSize = 10, statementTimeoutMs }) {
   const pool = new pg.Pool({
+    Client: PreparingClient,
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -41,6 +41,8 @@ async function createBookingIds(clients) {
 
 /** Creates a learner and a teacher, and the values with which requests reach existing rows. */
 async function createScenario({ operationId, path }) {
+  // Starts a new window for every rate limit.
+  app.clock.advanceBy(DAY_MS);
   const learnerClient = await createUserClient(app);
   const teacherClient = await createTeacherClient(app);
   const clients = { learnerClient, teacherClient };
