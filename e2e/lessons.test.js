@@ -20,10 +20,17 @@ function getPictureWidth(page) {
     .evaluate((image) => image.decode().then(() => image.naturalWidth));
 }
 
+/** Opens a device that downloads no picture, which is most of a first launch's work. */
+async function openDeviceWithoutImages(t, path) {
+  const device = await openTestDevice(t, stack, { path });
+  await device.context.route("**/images/*", (route) => route.abort());
+  return device;
+}
+
 // Playback runs in real time, so it overlaps the other tests. Each has its own devices.
 suite("lessons", { concurrency: 2 }, () => {
   test("Hear it plays the example to its end", async (t) => {
-    const { page } = await openTestDevice(t, stack, { path: "/lessons/shang-hua-yin" });
+    const { page } = await openDeviceWithoutImages(t, "/lessons/shang-hua-yin");
 
     await getButton(page, "Hear it").click();
 
@@ -58,12 +65,12 @@ suite("lessons", { concurrency: 2 }, () => {
 
   test("a guest's learned lesson reaches a second device, and so does its removal", async (t) => {
     const account = await createAccount(stack);
-    const first = await openTestDevice(t, stack, { path: "/lessons/tuo" });
+    const first = await openDeviceWithoutImages(t, "/lessons/tuo");
     await getButton(first.page, "Mark as learned").click();
     await getButton(first.page, /^Learned/).waitFor();
     await signIn(first, account);
 
-    const second = await openTestDevice(t, stack, { path: "/me" });
+    const second = await openDeviceWithoutImages(t, "/me");
     await signInFromScreen(second.page, account);
     await second.page.getByRole("tab", { name: "Learn" }).click();
     await getButton(second.page, "Thumb out, 托 Tuō, learned").click();
@@ -78,7 +85,7 @@ suite("lessons", { concurrency: 2 }, () => {
   });
 
   test("the steps follow the buttons and a swipe", async (t) => {
-    const { page } = await openTestDevice(t, stack, { path: "/lessons/tuo" });
+    const { page } = await openDeviceWithoutImages(t, "/lessons/tuo");
     const pager = page.getByTestId("step-pager");
     await getButton(page, "Next step").click();
     await page.waitForFunction(
@@ -91,5 +98,22 @@ suite("lessons", { concurrency: 2 }, () => {
 
     await page.getByText("Step 3 of 5").waitFor();
     assert.equal(await pager.getByRole("heading").textContent(), "Land on the next string");
+  });
+
+  test("Next step brings the steps back after a scroll to the scores", async (t) => {
+    const { page } = await openDeviceWithoutImages(t, "/lessons/tuo");
+    const pager = page.getByTestId("step-pager");
+    await page
+      .getByRole("heading", { name: "Pieces that use it" })
+      .evaluate((heading) => heading.scrollIntoView());
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    assert.ok((await pager.boundingBox()).y < 0);
+
+    await getButton(page, "Next step").click();
+
+    await page.waitForFunction(
+      (element) => element.getBoundingClientRect().y > 0,
+      await pager.elementHandle(),
+    );
   });
 });

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { useRef, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
 import { LessonActions } from "@/components/lessons/LessonActions";
 import { LessonIntroduction } from "@/components/lessons/LessonIntroduction";
@@ -10,6 +11,7 @@ import { StepPager } from "@/components/lessons/StepPager";
 import { useLessons } from "@/components/lessons/useLessons";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
+import { spacing } from "@/theme";
 
 const SKELETON_HEIGHTS = [64, 440, 47];
 
@@ -39,16 +41,49 @@ export function LessonScreen() {
 
 function Lesson({ lesson, nextLesson }) {
   const [stepIndex, setStepIndex] = useState(0);
-  const stepProps = { steps: lesson.steps, stepIndex, onStepIndexChange: setStepIndex };
+  const scrollRef = useRef(null);
+  const scrollYRef = useRef(0);
+  const pagerYRef = useRef(0);
+  const { steps } = lesson;
+
+  // The footer's buttons stay visible after the steps have scrolled off the screen.
+  function revealStep(index) {
+    setStepIndex(index);
+    if (scrollYRef.current > pagerYRef.current) {
+      scrollRef.current.scrollTo({ y: pagerYRef.current, animated: false });
+    }
+  }
+
   return (
     <Screen
       header={<ScreenHeader title={lesson.title} />}
-      footer={<StepControls {...stepProps} nextLesson={nextLesson} />}
+      footer={
+        <StepControls
+          steps={steps}
+          stepIndex={stepIndex}
+          onStepIndexChange={revealStep}
+          nextLesson={nextLesson}
+        />
+      }
+      isScrollable={false}
     >
-      <LessonIntroduction lesson={lesson} />
-      <StepPager {...stepProps} />
-      <LessonActions lesson={lesson} isLastStep={stepIndex === lesson.steps.length - 1} />
-      {lesson.techniqueId && <LessonScores techniqueId={lesson.techniqueId} />}
+      <ScrollView
+        ref={scrollRef}
+        contentContainerStyle={styles.content}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (scrollYRef.current = nativeEvent.contentOffset.y)}
+      >
+        <LessonIntroduction lesson={lesson} />
+        <View onLayout={({ nativeEvent }) => (pagerYRef.current = nativeEvent.layout.y)}>
+          <StepPager steps={steps} stepIndex={stepIndex} onStepIndexChange={setStepIndex} />
+        </View>
+        <LessonActions lesson={lesson} isLastStep={stepIndex === steps.length - 1} />
+        {lesson.techniqueId && <LessonScores techniqueId={lesson.techniqueId} />}
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});
