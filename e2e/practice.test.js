@@ -60,7 +60,7 @@ test("a downloaded score is looped offline, saved and resumed", async (t) => {
   await page.getByText(/^[34] minutes practised$/).waitFor();
   await openApp("/");
   await page.getByRole("button", { name: /^Resume/ }).click();
-  await page.getByText("Bars 3–4", { exact: true }).waitFor();
+  await getButton(page, "Stop looping: Bars 3–4").waitFor();
   assert.equal(await page.getByText(/^\d+% of 60$/).count(), 1);
 });
 
