@@ -59,7 +59,7 @@ export default function createAppConfig() {
       ],
     },
     plugins: [
-      "expo-router",
+      ["expo-router", { sitemap: false }],
       "expo-font",
       "expo-image",
       "expo-sqlite",
