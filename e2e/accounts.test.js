@@ -3,6 +3,7 @@ import { after, test } from "node:test";
 import { getMailLinks } from "../server/test/support/pageClient.js";
 import { findAccessibilityViolations } from "./support/accessibility.js";
 import { openTestDevice } from "./support/device.js";
+import { advancePracticeTime } from "./support/practiceTimer.js";
 import {
   createAccount,
   openSignInPage,
@@ -32,6 +33,12 @@ async function signInOnMeTab(page, account) {
   await page.getByRole("tab", { name: "Me", exact: true }).click();
   await signInFromScreen(page, account);
   await getButton(page, "Backup, Up to date").waitFor();
+}
+
+async function signOut(page) {
+  await getButton(page, "Sign out").click();
+  await getButton(page, "Yes, sign out").click();
+  await getButton(page, "Sign in").waitFor();
 }
 
 async function listServerRecordIds(account) {
@@ -67,9 +74,7 @@ test("a second account on the phone neither sees nor uploads the first one's uns
   await addFavourites(page, 1);
   await openApp("/me");
   await page.getByRole("button", { name: /^Backup, 1 change waiting/ }).waitFor();
-  await getButton(page, "Sign out").click();
-  await getButton(page, "Yes, sign out").click();
-  await getButton(page, "Sign in").waitFor();
+  await signOut(page);
   await page.unroute("**/me/records");
 
   await signInOnMeTab(page, second);
@@ -77,6 +82,28 @@ test("a second account on the phone neither sees nor uploads the first one's uns
   await getButton(page, "Favourites").waitFor();
   assert.deepEqual(await listServerRecordIds(second), []);
   assert.deepEqual(await listServerRecordIds(first), []);
+});
+
+test("practice that a sign-out interrupts stays with its account", async (t) => {
+  const [first, second] = [await createAccount(stack), await createAccount(stack)];
+  const { page, openApp } = await openTestDevice(t, stack);
+  await signInOnMeTab(page, first);
+  await openApp("/practice/jasmine-flower");
+  await page.getByRole("button", { name: /^Pause timer/ }).waitFor();
+  await stack.pool.query(
+    "DELETE FROM grants USING users WHERE users.id = $1 AND grants.auth_subject = users.auth_subject",
+    [first.id],
+  );
+
+  await advancePracticeTime(page, 120);
+
+  await page.getByText("You’ve been signed out").waitFor();
+  await page.getByRole("button", { name: /^Pause timer/ }).waitFor();
+  await signIn({ page, openApp }, second);
+  assert.deepEqual(await listServerRecordIds(second), []);
+  await signOut(page);
+  await signInOnMeTab(page, first);
+  await page.getByRole("img", { name: /^Week of .*: 2 minutes$/ }).waitFor();
 });
 
 test("a child signs up, the parent approves, and the child signs in", async (t) => {

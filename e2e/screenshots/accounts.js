@@ -5,8 +5,8 @@ import {
   getMailLinks,
   signIn as createSignedInClient,
   submitPageForm,
-  submitSignUp,
 } from "../../server/test/support/pageClient.js";
+import { addSlot, bookSlot, createTeacher, getInstantInHours } from "../support/bookings.js";
 import { ACCOUNTS, signIn } from "../support/signIn.js";
 
 const SCORES = [
@@ -43,19 +43,35 @@ async function captureServerPages(stack, { page, captureScreen }) {
   }
 
   await capturePath(`/auth/authorize?${query}`, "sign-in");
-  await capturePath(`/auth/birth-year?${query}`, "birth-year");
-  await page.getByLabel("Birth year").fill("1990");
+  await page.getByLabel("E-mail").fill("mei@example.com");
+  await page.getByLabel("Password").fill("incorrect");
   await submitForm();
-  await page.getByLabel("Display name").fill("Mei");
-  await page.getByLabel("E-mail").fill("mei@example");
+  await page.getByRole("alert").waitFor();
+  await captureScreen("accounts-page-wrong-password");
+  await capturePath(`/auth/birth-year?${query}`, "birth-year");
+  await page.getByLabel("Birth year").fill("2018");
+  await submitForm();
+  await page.getByLabel("Display name").fill("Lily");
+  await page.getByLabel("Username").fill("lily");
+  await page.getByLabel("Parent's e-mail").fill("parent@example");
   await page.getByLabel("Password").fill("short");
   await submitForm();
   await page.getByText("Use 8 to 128 characters").waitFor();
   await captureScreen("accounts-page-sign-up-errors");
 
   const parentEmail = "parent@example.com";
-  await submitSignUp(stack.app, { birthYear: 2018, username: "lily", parentEmail });
+  await page.getByLabel("Parent's e-mail").fill(parentEmail);
+  await page.getByLabel("Password").fill("three geese");
+  await submitForm();
+  await page.getByText("Ask your parent").waitFor();
+  await captureScreen("accounts-page-awaiting-parent");
   await capturePath(getMailLinks(stack.app, parentEmail)[0], "parental-consent");
+  await capturePath("/parents/confirm-account?token=used", "link-expired");
+  const parentLinks = getMailLinks(stack.app, ACCOUNTS.learner.email);
+  await capturePath(
+    parentLinks.find((link) => link.includes("birth-year")),
+    "confirm-birth-year",
+  );
   await capturePath(`/auth/forgot-password?${query}`, "forgot-password");
   await submitPageForm(stack.app, "/auth/forgot-password", { email: "oliver@example.com" });
   await capturePath(getMailLinks(stack.app, "oliver@example.com")[0], "reset-password");
@@ -87,6 +103,8 @@ export async function captureScreens({ stack, createDevice }) {
   await pressButton("Back");
   await pressButton("Privacy and credits");
   await captureWithText("No adverts", "privacy");
+  await page.getByText("Built with React Native").scrollIntoViewIfNeeded();
+  await captureScreen("accounts-credits");
 
   const client = await createSignedInClient(stack.app, ACCOUNTS.child);
   await client.put("/me/records", { writes: createPracticeWrites() });
@@ -112,6 +130,10 @@ export async function captureScreens({ stack, createDevice }) {
   await captureWithText("Leave without saving?", "profile-unsaved");
   await pressButton("Discard changes");
 
+  const teacher = await createTeacher(stack);
+  for (const hourCount of [12, 72]) {
+    await bookSlot(stack, { client }, await addSlot(teacher, getInstantInHours(hourCount)));
+  }
   await pressButton("Delete account");
   await captureWithText("Your profile", "deletion");
   await pressButton("Delete my account");

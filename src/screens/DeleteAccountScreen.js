@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 import { useGetDeletionPreviewQuery } from "@/api/accountApi";
 import { DeletionDialog } from "@/components/account/DeletionDialog";
 import { DeletionSummary } from "@/components/account/DeletionSummary";
+import { getLogin } from "@/components/account/login";
 import { SignedOutScreen } from "@/components/account/SignedOutScreen";
 import { Button } from "@/components/Button";
 import { ErrorState } from "@/components/ErrorState";
@@ -40,20 +41,23 @@ function AccountDeletion({ user }) {
       <Notice
         icon="warning"
         tone="danger"
-        message="All of this is deleted, and can’t be brought back."
+        message={`This deletes the account ${getLogin(user)}. It can’t be brought back.`}
       />
       <DeletionSummary isTeacher={user.role === "teacher"} {...preview} />
       <Button label="Delete my account" variant="danger" onPress={() => setIsConfirming(true)} />
-      {isConfirming && <DeletionDialog onClose={() => setIsConfirming(false)} />}
+      {isConfirming && (
+        <DeletionDialog login={getLogin(user)} onClose={() => setIsConfirming(false)} />
+      )}
     </Screen>
   );
 }
 
 export function DeleteAccountScreen() {
   const user = useSelector(selectUser);
-  if (!user)
+  if (!user) {
     return (
       <SignedOutScreen title={TITLE} message="Sign in to the account that you want to delete." />
     );
+  }
   return <AccountDeletion user={user} />;
 }

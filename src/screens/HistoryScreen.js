@@ -18,9 +18,11 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { Text } from "@/components/Text";
 import { spacing } from "@/theme";
 
+const getTotalsKey = (totals) => totals.scoreId ?? "";
+
 export function HistoryScreen() {
   const [weeksAgo, setWeeksAgo] = useState(0);
-  const [selectedTotals, setSelectedTotals] = useState(null);
+  const [selectedKey, setSelectedKey] = useState(null);
   const { data: weeks, ...weeksQuery } = useWeeklyPractice(weeksAgo);
   const { data: scores, ...scoresQuery } = usePracticeByScore();
   const contentPadding = useContentPadding();
@@ -54,13 +56,14 @@ export function HistoryScreen() {
     );
   }
 
+  const selectedTotals = scores.find((totals) => getTotalsKey(totals) === selectedKey);
   return (
     <Screen header={header} isScrollable={false}>
       <FlashList
         data={scores}
-        keyExtractor={(totals) => totals.scoreId ?? ""}
+        keyExtractor={getTotalsKey}
         renderItem={({ item }) => (
-          <ScorePracticeRow totals={item} onPress={() => setSelectedTotals(item)} />
+          <ScorePracticeRow totals={item} onPress={() => setSelectedKey(getTotalsKey(item))} />
         )}
         contentContainerStyle={contentPadding}
         ListHeaderComponent={
@@ -82,7 +85,7 @@ export function HistoryScreen() {
         }
       />
       {selectedTotals && (
-        <ScoreSessionsSheet totals={selectedTotals} onClose={() => setSelectedTotals(null)} />
+        <ScoreSessionsSheet totals={selectedTotals} onClose={() => setSelectedKey(null)} />
       )}
     </Screen>
   );

@@ -38,19 +38,41 @@ const PRIVACY_POINTS = [
 
 const CREDITS = [
   {
+    icon: "volume-high",
     title: "Guzheng sound",
-    description: "From a recording by Pufermufin on Freesound, released under CC0.",
+    description: "Edited from a recording by Pufermufin (Freesound 396868), released under CC0.",
   },
   {
+    icon: "musical-notes",
     title: "Scores",
     description:
-      "Public-domain melodies with Yanzhu’s own arrangements and studies. Each score names its source and licence.",
+      "Public-domain melodies, with our arrangements and studies under CC0. Each score names its source and licence.",
   },
   {
-    title: "Typefaces",
-    description: "Nunito and Ma Shan Zheng, under the SIL Open Font License.",
+    icon: "library",
+    title: "Melody references",
+    description:
+      "Anthology of Chinese Folk Songs, jianpu-db, Guqin-Dataset, the Mutopia Project, Open Hymnal and Sparks Notation.",
   },
-  { title: "Icons", description: "Ionicons, under the MIT License." },
+  {
+    icon: "school",
+    title: "How they were made",
+    description:
+      "An AI model transcribed and arranged Yanzhu’s own scores, and wrote and drew its technique lessons. No guzheng teacher has reviewed them.",
+  },
+  {
+    icon: "text",
+    title: "Typefaces",
+    description:
+      "Nunito, © 2014 The Nunito Project Authors, and Ma Shan Zheng, © 2018 The Ma Shan Zheng Project Authors. Both are under the SIL Open Font License 1.1.",
+  },
+  { icon: "shapes", title: "Icons", description: "Ionicons, © Ionic, under the MIT License." },
+  {
+    icon: "code-slash",
+    title: "Open-source software",
+    description:
+      "Built with React Native, Expo, React Native Audio API, Redux Toolkit, SQLite and other open-source libraries, each under its own licence.",
+  },
 ];
 
 export function PrivacyScreen() {
@@ -82,7 +104,7 @@ export function PrivacyScreen() {
       </Text>
       <MenuList>
         {CREDITS.map((credit) => (
-          <DetailRow key={credit.title} {...credit} />
+          <DetailRow key={credit.title} tone="info" {...credit} />
         ))}
       </MenuList>
     </Screen>

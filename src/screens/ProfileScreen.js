@@ -61,7 +61,7 @@ function ProfileEditor({ user }) {
       {user.pendingBirthYear && (
         <Notice
           icon="mail"
-          message={`Your birth year changes to ${user.pendingBirthYear} once the e-mail to ${user.parentEmail ?? user.email} is confirmed.`}
+          message={`Your birth year changes to ${user.pendingBirthYear} once it is confirmed from ${user.parentEmail ?? user.email}.`}
         />
       )}
       <MenuList>

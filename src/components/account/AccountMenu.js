@@ -6,6 +6,7 @@ import { MenuList, MenuRow } from "@/components/MenuList";
 import { formatCount } from "@/helpers/format";
 import { signOut } from "@/store/sessionThunks";
 import { selectSyncStatus, synchronizeRecords } from "@/store/syncSlice";
+import { getLogin } from "./login";
 import { RejectedWritesSheet } from "./RejectedWritesSheet";
 import { useBackupStatus } from "./useBackupStatus";
 
@@ -40,7 +41,7 @@ export function AccountMenu({ user }) {
           icon="person"
           tone="accent"
           label="Profile"
-          description={user.email ?? user.username}
+          description={getLogin(user)}
           onPress={() => router.push("/profile")}
         />
         <MenuRow label="Backup" {...backupStatus} onPress={handleBackupPress} />

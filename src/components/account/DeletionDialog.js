@@ -15,7 +15,7 @@ const ERROR_MESSAGES = {
 };
 
 /** Asks for the password, then deletes the account. */
-export function DeletionDialog({ onClose }) {
+export function DeletionDialog({ login, onClose }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const form = useFormik({
@@ -41,6 +41,7 @@ export function DeletionDialog({ onClose }) {
       icon="trash"
       tone="danger"
       title="Delete for good?"
+      message={`Enter the password for ${login}.`}
       primaryAction={{
         label: "Delete account",
         isLoading: form.isSubmitting,
@@ -56,9 +57,11 @@ export function DeletionDialog({ onClose }) {
         <FormField
           name="password"
           label="Password"
+          hint="Forgotten it? Sign out, then reset it on the sign-in page."
           secureTextEntry
           autoCapitalize="none"
           autoComplete="current-password"
+          autoCorrect={false}
         />
       </FormikProvider>
     </Dialog>

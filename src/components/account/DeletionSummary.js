@@ -1,7 +1,14 @@
-import moment from "moment";
 import { MenuList } from "@/components/MenuList";
 import { Text } from "@/components/Text";
+import { formatDayAndTime } from "@/helpers/lessonTimes";
+import { formatPrice } from "@/helpers/prices";
 import { DetailRow } from "./DetailRow";
+
+function describeRefund(booking) {
+  return booking.isRefunded
+    ? `${formatPrice(booking)} is refunded in full`
+    : `No refund of the ${formatPrice(booking)} paid: it starts within 24 hours`;
+}
 
 /** Lists what deleting the account removes, and the lessons that it cancels. */
 export function DeletionSummary({ isTeacher, upcomingBookings }) {
@@ -37,13 +44,13 @@ export function DeletionSummary({ isTeacher, upcomingBookings }) {
             These lessons will be cancelled
           </Text>
           <MenuList>
-            {upcomingBookings.map(({ id, startAt, isRefunded }) => (
+            {upcomingBookings.map((booking) => (
               <DetailRow
-                key={id}
-                title={moment(startAt).format("dddd D MMMM, HH:mm")}
-                description={
-                  isRefunded ? "Refunded in full" : "No refund: it starts within 24 hours"
-                }
+                key={booking.id}
+                icon={booking.isRefunded ? "card" : "alert-circle"}
+                tone={booking.isRefunded ? "primary" : "accent"}
+                title={formatDayAndTime(booking.startAt)}
+                description={describeRefund(booking)}
               />
             ))}
           </MenuList>

@@ -80,7 +80,7 @@ async function registerDeletionPage(app) {
       await deleteAccount(app, user);
       return reply.renderPage("notice", {
         title: "Account deleted",
-        text: "Each phone that used it will erase its copy the next time Yanzhu connects there.",
+        text: `We've deleted ${user.login}. Each phone that used it will erase its copy the next time the app connects.`,
       });
     },
   );
