@@ -110,7 +110,7 @@ const REFUSALS = [
   ["a jump in words", 'D8|"_D.C. al Fine"D8|]', 2, /D\.C\./],
   ["an ornament", "D8|!trill!D8|]", 2, /!trill!/],
   ["a misspelt technique without a position", '"Dacuo"[DA]8|]', 1, /unknown technique id/],
-  ["a wrong metre", "D4|D4|D4|D4|]", 1, /most bars last 2 quarter notes.*time signature/],
+  ["a wrong metre", "D4|D4|D4|D4|D4|D4|]", 1, /most bars last 2 quarter notes.*time signature/],
   ["an overlay", "D8|D8 & F8|]", 2, /overlays/],
   ["a microtone", "^/D8|]", 1, /microtones/],
   ["an unknown character", "D8|D4 ？E4|D8|]", 2, /Unknown character at "？"/],
@@ -126,6 +126,10 @@ for (const [description, music, barNumber, messagePattern] of REFUSALS) {
     assert.throws(() => parseMusic(music), matchProblem(barNumber, messagePattern));
   });
 }
+
+test("accepts a score that consists of pickups and the bars that they complete", () => {
+  assert.equal(parseMusic("A2|D6||".repeat(4)).score.bars.length, 8);
+});
 
 const OMISSIONS = [
   ["lyrics", "D8|E8|]\nw: la la", null],

@@ -37,43 +37,49 @@ export function numberBars(bars) {
   });
 }
 
-/** Returns the bars that share one wrong length when they are most of the score, or undefined. */
-function findBarsInWrongMetre(bars) {
-  const barsByTicks = new Map();
-  for (const bar of bars.filter(({ ticks, metre }) => ticks !== getMetreTicks(metre))) {
-    barsByTicks.set(bar.ticks, [...(barsByTicks.get(bar.ticks) ?? []), bar]);
-  }
-  const minCount = Math.max(MIN_WRONG_METRE_BAR_COUNT, bars.length / 2);
-  return [...barsByTicks.values()].find((equalBars) => equalBars.length >= minCount);
+/** A pickup, and a section's last bar that a pickup completes, may be shorter than the metre. */
+function listExpectedTicks(bars) {
+  const pickups = bars.filter((bar) => bar.offsetTicks > 0);
+  return bars.map((bar, barIndex) => {
+    const isCompletedByPickup =
+      isSectionEnd(bars, barIndex) && pickups.some((pickup) => areComplementary(bar, pickup));
+    return bar.offsetTicks > 0 || isCompletedByPickup ? bar.ticks : getMetreTicks(bar.metre);
+  });
+}
+
+/** Returns the first of `wrongBars` whose length most of the score's bars share, or undefined. */
+function findBarInWrongMetre(wrongBars, barCount) {
+  const minCount = Math.max(MIN_WRONG_METRE_BAR_COUNT, barCount / 2);
+  return wrongBars.find(
+    ({ ticks }) => wrongBars.filter((bar) => bar.ticks === ticks).length >= minCount,
+  );
+}
+
+function checkHandLengths(bar, expectedTicks) {
+  bar.hands.forEach((events, handIndex) => {
+    const ticks = sumTicks(events);
+    if (ticks === expectedTicks) return;
+    const subject = bar.hands.length > 1 ? `the ${HAND_NAMES[handIndex]} hand` : "the bar";
+    const fix = ticks < expectedTicks ? "add rests" : "move the barline";
+    bar.problems.push(
+      `${subject} lasts ${formatQuarters(ticks)} quarter notes, expected ` +
+        `${formatQuarters(expectedTicks)} in ${formatMetre(bar.metre)}; ` +
+        `correct a note's length, ${fix} or change the metre`,
+    );
+  });
 }
 
 /** Records a problem on each bar whose hands do not fill it, or one problem for a wrong metre. */
 export function checkBarLengths(bars) {
-  const wrongBars = findBarsInWrongMetre(bars);
-  if (wrongBars) {
-    const { ticks, metre, problems } = wrongBars.find((bar) => bar.number > 0);
-    problems.push(
-      `most bars last ${formatQuarters(ticks)} quarter notes, but the metre is ` +
-        `${formatMetre(metre)}; correct the time signature`,
+  const expectedTicks = listExpectedTicks(bars);
+  const wrongBars = bars.filter((bar, barIndex) => bar.ticks !== expectedTicks[barIndex]);
+  const wrongMetreBar = findBarInWrongMetre(wrongBars, bars.length);
+  if (wrongMetreBar) {
+    wrongMetreBar.problems.push(
+      `most bars last ${formatQuarters(wrongMetreBar.ticks)} quarter notes, but the metre is ` +
+        `${formatMetre(wrongMetreBar.metre)}; correct the time signature`,
     );
-    return;
+  } else {
+    bars.forEach((bar, barIndex) => checkHandLengths(bar, expectedTicks[barIndex]));
   }
-  const pickups = bars.filter((bar) => bar.offsetTicks > 0);
-  bars.forEach((bar, barIndex) => {
-    const isCompletedByPickup =
-      isSectionEnd(bars, barIndex) && pickups.some((pickup) => areComplementary(bar, pickup));
-    const expectedTicks =
-      bar.offsetTicks > 0 || isCompletedByPickup ? bar.ticks : getMetreTicks(bar.metre);
-    bar.hands.forEach((events, handIndex) => {
-      const ticks = sumTicks(events);
-      if (ticks === expectedTicks) return;
-      const subject = bar.hands.length > 1 ? `the ${HAND_NAMES[handIndex]} hand` : "the bar";
-      const fix = ticks < expectedTicks ? "add rests" : "move the barline";
-      bar.problems.push(
-        `${subject} lasts ${formatQuarters(ticks)} quarter notes, expected ` +
-          `${formatQuarters(expectedTicks)} in ${formatMetre(bar.metre)}; ` +
-          `correct a note's length, ${fix} or change the metre`,
-      );
-    });
-  });
 }
