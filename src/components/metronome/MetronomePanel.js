@@ -73,7 +73,7 @@ export function MetronomePanel({ metronome }) {
   return (
     <ScrollView contentContainerStyle={[styles.content, contentPadding]}>
       <View style={[styles.content, isSideBySide && styles.sideBySide]}>
-        <BannerCard style={styles.banner}>
+        <BannerCard style={[styles.banner, isSideBySide && styles.sideBanner]}>
           {settings.isMuted && <BeatOutline position={position} style={styles.outline} />}
           <BeatIndicator
             position={position}
@@ -101,7 +101,7 @@ export function MetronomePanel({ metronome }) {
             label={isPlaying ? "Stop" : "Start"}
             icon={isPlaying ? "stop" : "play"}
             onPress={togglePlayback}
-            style={styles.startButton}
+            style={[styles.startButton, !isSideBySide && styles.growing]}
           />
         </View>
       </View>
@@ -116,12 +116,14 @@ export function MetronomePanel({ metronome }) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   sideBySide: { flexDirection: "row" },
+  sideBanner: { flex: 1 },
   sideActions: { width: 200, flexDirection: "column-reverse", alignSelf: "flex-start" },
-  banner: { flexGrow: 1, alignItems: "center", gap: spacing.md, paddingBottom: spacing.xs },
+  banner: { alignItems: "center", gap: spacing.md, paddingBottom: spacing.xs },
   outline: { borderRadius: radii.banner },
   slower: { position: "absolute", left: spacing.md, bottom: spacing.md },
   faster: { position: "absolute", right: spacing.md, bottom: spacing.md },
   actions: { flexDirection: "row", gap: 10 },
   tapButton: { flexShrink: 1 },
-  startButton: { flexGrow: 1, minHeight: 62 },
+  startButton: { minHeight: 62 },
+  growing: { flexGrow: 1 },
 });

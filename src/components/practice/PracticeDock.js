@@ -134,7 +134,8 @@ const styles = StyleSheet.create({
   outline: { borderRadius: radii.sheet },
   controls: { ...contentColumn, gap: spacing.sm },
   transport: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  tempo: { flexGrow: 3, flexDirection: "row", alignItems: "center" },
+  // Without a basis, Yoga sizes this row by its growing child and pushes Play off the screen.
+  tempo: { flexGrow: 3, flexBasis: 180, flexDirection: "row", alignItems: "center" },
   readout: { flexGrow: 1, flexBasis: 84, alignItems: "center" },
   bpm: { fontSize: 38, lineHeight: 42 },
   playButton: { flexGrow: 2, flexBasis: 56, height: 62 },
