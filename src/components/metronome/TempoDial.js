@@ -22,6 +22,8 @@ const ACCESSIBILITY_ACTIONS = Object.keys(ACCESSIBILITY_STEPS).map((name) => ({ 
 /** Below a scroll view's threshold, so that a drag on the ring turns the dial. */
 const ACTIVATION_DISTANCE = 2;
 
+const MIN_ONE_LINE_CAPTION_SIZE = 240;
+
 function DialFace({ bpm, size }) {
   const knob = getDialPoint(bpm, TRACK_RADIUS, size);
   const trackWidth = size * 0.06;
@@ -56,6 +58,7 @@ function DialFace({ bpm, size }) {
 
 /** A rotary tempo control. A drag calls `onPreview(bpm)` as it moves and `onChange(bpm)` at its end. */
 export function TempoDial({ bpm, size, onPreview, onChange }) {
+  const isCompact = size < MIN_ONE_LINE_CAPTION_SIZE;
   const turn = useSharedValue(null);
   const gesture = Gesture.Pan()
     .withTestId("tempo-dial")
@@ -109,11 +112,12 @@ export function TempoDial({ bpm, size, onPreview, onChange }) {
           {bpm}
         </Text>
         <Text
-          variant={size < 240 ? "captionBold" : "label"}
+          variant={isCompact ? "captionBold" : "label"}
+          align="center"
           color={colors.bannerTextSecondary}
           maxFontSizeMultiplier={1.15}
         >
-          BPM · {getTempoName(bpm)}
+          {["BPM", getTempoName(bpm)].join(isCompact ? "\n" : " · ")}
         </Text>
       </View>
     </GestureDetector>
