@@ -40,6 +40,14 @@ export function readSettings(settingNames, environment = process.env) {
       `Missing settings: set the environment variables ${missingNames.join(", ")}`,
     );
   }
+  const malformedNames = settingNames.filter(
+    (name) => name.endsWith("_URL") && !URL.canParse(data[name]),
+  );
+  if (malformedNames.length > 0) {
+    throw new ConfigError(
+      `Invalid settings: ${malformedNames.join(", ")} must be a URL; percent-encode / ? and # in a password`,
+    );
+  }
   try {
     return envSchema({ schema: { type: "object", properties }, data, env: false });
   } catch (error) {

@@ -25,7 +25,13 @@ export function isConnectionError(error) {
   );
 }
 
+/** Returns true when the connection on which `error` occurred must not be used again. */
+export function isConnectionUnusable(error) {
+  // A migration changed the result columns of a statement that this connection has prepared.
+  return isConnectionError(error) || error.routine === "RevalidateCachedQuery";
+}
+
 /** Returns true when a request that failed with `error` can succeed unchanged later. */
 export function isTransientDatabaseError(error) {
-  return isConnectionError(error) || ABORTED_SQLSTATES.has(error.code);
+  return isConnectionUnusable(error) || ABORTED_SQLSTATES.has(error.code);
 }

@@ -1,5 +1,5 @@
 import pg from "pg";
-import { isConnectionError } from "./connectionErrors.js";
+import { isConnectionUnusable } from "./connectionErrors.js";
 import { PreparingClient } from "./PreparingClient.js";
 
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -44,7 +44,7 @@ async function commitTransaction(client) {
 
 /** Returns the error that makes `client` unusable, if any. Closing a connection also rolls back. */
 async function rollBackTransaction(client, cause) {
-  if (isConnectionError(cause)) return cause;
+  if (isConnectionUnusable(cause)) return cause;
   return client.query("ROLLBACK").then(
     () => undefined,
     (error) => error,

@@ -49,3 +49,9 @@ test("rejects a proxy that is not a bounded address range", () => {
     assert.throws(() => readConfig({ ...ENVIRONMENT, TRUSTED_PROXIES: value }), /TRUSTED_PROXIES/);
   }
 });
+
+test("names a URL whose password is not percent-encoded", () => {
+  const environment = { ...ENVIRONMENT, SMTP_URL: "smtps://user:a#b@mail.example.com" };
+
+  assert.throws(() => readConfig(environment), /SMTP_URL must be a URL; percent-encode/);
+});

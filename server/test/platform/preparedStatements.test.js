@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { isTransientDatabaseError } from "../../src/database/connectionErrors.js";
+import { runInTransaction } from "../../src/database/pool.js";
 import { createTestApp } from "../support/createTestApp.js";
 
 const { pool } = await createTestApp({ after }, { config: { databasePoolSize: 1 } });
@@ -19,6 +21,19 @@ test("does not prepare a query that is given as an object", async () => {
   await pool.query({ text: "SELECT $1::text AS unprepared", values: ["a"] });
 
   assert.ok(!(await listStatements()).includes("SELECT $1::text AS unprepared"));
+});
+
+test("recovers after a migration changes the columns of a prepared statement", async () => {
+  const selectImage = () =>
+    runInTransaction(pool, (client) =>
+      client.query("SELECT * FROM images WHERE file_name = $1", ["a.png"]),
+    );
+  await selectImage();
+
+  await pool.query("ALTER TABLE images ADD COLUMN width integer");
+
+  await assert.rejects(selectImage, isTransientDatabaseError);
+  assert.equal((await selectImage()).fields.at(-1).name, "width");
 });
 
 test("keeps at most 500 statements, and still runs the others", async () => {
