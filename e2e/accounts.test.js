@@ -76,6 +76,8 @@ test("a second account on the phone neither sees nor uploads the first one's uns
   await page.getByRole("button", { name: /^Backup, 1 change waiting/ }).waitFor();
   await signOut(page);
   await page.unroute("**/me/records");
+  await page.getByRole("tab", { name: "Scores" }).click();
+  await getButton(page, "Add Jasmine Flower to favourites").waitFor();
 
   await signInOnMeTab(page, second);
 

@@ -34,7 +34,7 @@ function createPracticeWrites() {
   });
 }
 
-async function captureServerPages(stack, { page, captureScreen }) {
+async function captureServerPages(stack, { page, captureScreen }, birthYearLink) {
   const { query } = createAuthorizationRequest();
   const submitForm = () => page.locator("[type=submit]").click();
   async function capturePath(path, name) {
@@ -67,11 +67,7 @@ async function captureServerPages(stack, { page, captureScreen }) {
   await captureScreen("accounts-page-awaiting-parent");
   await capturePath(getMailLinks(stack.app, parentEmail)[0], "parental-consent");
   await capturePath("/parents/confirm-account?token=used", "link-expired");
-  const parentLinks = getMailLinks(stack.app, ACCOUNTS.learner.email);
-  await capturePath(
-    parentLinks.find((link) => link.includes("birth-year")),
-    "confirm-birth-year",
-  );
+  await capturePath(birthYearLink, "confirm-birth-year");
   await capturePath(`/auth/forgot-password?${query}`, "forgot-password");
   await submitPageForm(stack.app, "/auth/forgot-password", { email: "oliver@example.com" });
   await capturePath(getMailLinks(stack.app, "oliver@example.com")[0], "reset-password");
@@ -124,6 +120,7 @@ export async function captureScreens({ stack, createDevice }) {
   await page.getByLabel("Birth year").fill("2001");
   await pressButton("Save");
   await waitForToast("We’ve e-mailed your parent");
+  const [birthYearLink] = getMailLinks(stack.app, ACCOUNTS.learner.email);
   await captureWithText("Your birth year changes", "profile-awaiting-parent");
   await page.getByLabel("Display name").fill("Xiaoyu Lin");
   await pressButton("Back");
@@ -172,5 +169,5 @@ export async function captureScreens({ stack, createDevice }) {
   await captureWithText("Sign out?", "sign-out");
   await device.setServerUnreachable(false);
 
-  await captureServerPages(stack, device);
+  await captureServerPages(stack, device, birthYearLink);
 }

@@ -10,7 +10,8 @@ import { deleteAccount } from "@/store/sessionThunks";
 
 const PASSWORD_SCHEMA = object({ password: string().required("Enter your password.") });
 const ERROR_MESSAGES = {
-  wrong_password: "That password isn’t right.",
+  wrong_password:
+    "That password isn’t right. If you’ve forgotten it, sign out and reset it on the sign-in page.",
   rate_limited: "That was a lot of tries. Try again in 15 minutes.",
 };
 
@@ -57,7 +58,6 @@ export function DeletionDialog({ login, onClose }) {
         <FormField
           name="password"
           label="Password"
-          hint="Forgotten it? Sign out, then reset it on the sign-in page."
           secureTextEntry
           autoCapitalize="none"
           autoComplete="current-password"

@@ -228,7 +228,28 @@ input[name="password"] {
   color: var(--primary-border);
 }
 .link {
+  text-align: center;
   justify-self: center;
   padding: 11px 12px;
   margin-block: -8px;
+}
+
+/* Keeps the sign-in form and its links on the first screen of a small phone. */
+@media (max-height: 640px) {
+  main,
+  form {
+    gap: 12px;
+  }
+  header {
+    padding: 14px 16px;
+  }
+  header svg {
+    width: 130px;
+  }
+  .brand {
+    margin-bottom: 8px;
+  }
+  h1 {
+    font-size: 1.5rem;
+  }
 }

@@ -23,3 +23,4 @@ for (const form of document.forms) {
 }
 
 document.querySelector("[aria-invalid=true]")?.focus();
+document.querySelector("[role=alert]")?.scrollIntoView({ block: "center" });
