@@ -2,6 +2,10 @@ import formbody from "@fastify/formbody";
 import Fastify from "fastify";
 import { collapseSession, ProcessorRefusal } from "./ledger.js";
 
+function formatSession(session, parameters) {
+  return parameters?.["expand[]"] === "payment_intent" ? session : collapseSession(session);
+}
+
 /**
  * The part of Stripe's REST API that the adapter calls. `controls.getFault(operationName)` may
  * return "outage" (503, no effect), "lostResponse" (takes effect, then the connection drops),
@@ -51,12 +55,11 @@ export async function buildRestApi({ ledger, controls, secretKey }) {
   addOperation("post", "/v1/checkout/sessions", "createCheckout", ({ body }) =>
     ledger.createSession(body),
   );
-  addOperation("get", "/v1/checkout/sessions/:id", "getCheckout", ({ params, query }) => {
-    const session = ledger.getSession(params.id);
-    return query["expand[]"] === "payment_intent" ? session : collapseSession(session);
-  });
-  addOperation("post", "/v1/checkout/sessions/:id/expire", "expireCheckout", ({ params }) =>
-    ledger.expireSession(params.id),
+  addOperation("get", "/v1/checkout/sessions/:id", "getCheckout", ({ params, query }) =>
+    formatSession(ledger.getSession(params.id), query),
+  );
+  addOperation("post", "/v1/checkout/sessions/:id/expire", "expireCheckout", ({ params, body }) =>
+    formatSession(ledger.expireSession(params.id), body),
   );
   addOperation("post", "/v1/refunds", "createRefund", ({ body }) =>
     ledger.createRefund(body.payment_intent, controls.refundStatus),

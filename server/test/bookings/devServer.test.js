@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { setTimeout as sleep } from "node:timers/promises";
 import { startDevServer } from "../../dev/startDevServer.js";
 import { createClient, createUserClient } from "../support/clients.js";
 import { createTestDatabase } from "../support/testDatabase.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { readJson } from "./support.js";
 
 const PHONE_HOST = "computer.example:3000";
@@ -38,12 +38,8 @@ async function openPaymentPage() {
   };
 }
 
-async function waitUntil(getBooking, fieldName, expectedValue) {
-  for (let attempt = 0; attempt < 200; attempt += 1) {
-    if ((await getBooking())[fieldName] === expectedValue) return;
-    await sleep(50);
-  }
-  assert.equal((await getBooking())[fieldName], expectedValue);
+function waitForField(getBooking, fieldName, expectedValue) {
+  return waitUntil(async () => (await getBooking())[fieldName] === expectedValue);
 }
 
 test("seeds teachers who each have a portrait and an open slot", async () => {
@@ -71,20 +67,20 @@ test("a declined card can be retried on the same page", async () => {
   assert.match((await submitCard("decline")).body, /Your card was declined/);
   await submitCard("success");
 
-  await waitUntil(getBooking, "state", "confirmed");
+  await waitForField(getBooking, "state", "confirmed");
 });
 
 test("a restart seeds nothing twice, and its worker refunds an earlier payment", async () => {
   const { submitCard, cancelBooking, getBooking } = await openPaymentPage();
   await submitCard("success");
-  await waitUntil(getBooking, "state", "confirmed");
+  await waitForField(getBooking, "state", "confirmed");
   const teachers = await listTeachers();
 
   await server.stopServer();
   server = await startServer();
   await cancelBooking();
 
-  await waitUntil(getBooking, "refundStatus", "succeeded");
+  await waitForField(getBooking, "refundStatus", "succeeded");
   const getRatingCounts = (items) => items.map(({ id, ratingCount }) => [id, ratingCount]);
   assert.deepEqual(getRatingCounts(await listTeachers()), getRatingCounts(teachers));
 });

@@ -46,6 +46,12 @@ test("tells the second learner that the time was just taken", async () => {
   });
 });
 
+test("tells a learner who asks again for their paid slot that it is theirs", async () => {
+  const { learnerClient, slot } = await createConfirmedBooking(app);
+
+  assertRefusal(await requestHold(learnerClient, slot), 409, "already_booked");
+});
+
 test("gives one slot to exactly one of 20 concurrent requests", async () => {
   const { slot } = await createOpenSlot(app);
   const clients = await Promise.all(Array.from({ length: 20 }, () => createUserClient(app)));

@@ -41,6 +41,7 @@ export async function buildKillableApp(app) {
   }
 
   const pool = {
+    waitingCount: 0,
     query: guardCall(app.pool.query.bind(app.pool), isWrite),
     async connect() {
       const client = await app.pool.connect();

@@ -200,6 +200,14 @@ test("refuses to pay twice", async () => {
   assertRefusal(await learnerClient.post(`${bookingPath}/pay`), 409, "already_paid");
 });
 
+test("confirms an unreported charge instead of opening its checkout again", async () => {
+  const { learnerClient, bookingPath, getBooking } = await createChargedCheckout(app);
+
+  assertRefusal(await learnerClient.post(`${bookingPath}/pay`), 409, "already_paid");
+
+  assert.equal((await getBooking()).state, "confirmed");
+});
+
 test("refuses to pay after the hold has expired", async () => {
   const { learnerClient, bookingPath } = await createHold(app);
   app.clock.advanceBy(10 * MINUTE_MS);

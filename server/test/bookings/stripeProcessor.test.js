@@ -65,6 +65,27 @@ test("sends a pinned version, and nothing about the booking but its price and id
   );
 });
 
+// Stripe creates the PaymentIntent at the first card attempt, while the session is still open.
+for (const [sessionStatus, intentStatus, expectedStatus] of [
+  ["open", "requires_payment_method", "open"],
+  ["open", "requires_action", "open"],
+  ["expired", "canceled", "expired"],
+  ["expired", "processing", "processing"],
+  ["expired", "succeeded", "paid"],
+]) {
+  test(`an ${sessionStatus} session with a PaymentIntent in ${intentStatus} is ${expectedStatus}`, async (t) => {
+    const { paymentProcessor, ledger } = await startProcessor(t);
+    const { id } = await paymentProcessor.createCheckout(CHECKOUT);
+    ledger.getSession(id).payment_intent = { id: "pi_1", status: intentStatus };
+
+    const { status, paymentRef } = await (sessionStatus === "open"
+      ? paymentProcessor.getCheckout(id)
+      : paymentProcessor.closeCheckout(id));
+
+    assert.deepEqual([status, paymentRef], [expectedStatus, "pi_1"]);
+  });
+}
+
 test("rejects after its timeouts when the processor never answers", async (t) => {
   const { paymentProcessor, controls } = await startProcessor(t, { attemptTimeoutMs: 50 });
   controls.getFault = () => "noResponse";

@@ -49,6 +49,17 @@ test("webhooks in reverse order end in the processor's final state", async () =>
   assert.deepEqual([state, paymentStatus], ["confirmed", "paid"]);
 });
 
+test("a charge that is reported after its payment had failed is refunded", async () => {
+  const { checkout } = await createOpenCheckout(app);
+  ledger.submitPayment(checkout.id, "failure");
+  await deliverWebhooks(app);
+
+  ledger.settlePayment(checkout.id, "success");
+  await deliverWebhooks(app);
+
+  assert.deepEqual(await collectRefunds(app, checkout), [[4500, "succeeded"]]);
+});
+
 const INVALID_REQUESTS = {
   "no signature": (event) => ({
     ...createWebhookRequest(event),

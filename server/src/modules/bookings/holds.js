@@ -50,8 +50,9 @@ export function holdSlot(app, { slotId, learnerId, timeZone }) {
     const activeBooking = await findActiveBooking(client, slotId);
     if (activeBooking && isHoldStale(activeBooking, now)) {
       await failHold(app, client, activeBooking, "expired");
-    } else if (activeBooking?.learnerId === learnerId && isHoldActive(activeBooking, now)) {
-      return { booking: activeBooking, isCreated: false };
+    } else if (activeBooking?.learnerId === learnerId) {
+      if (isHoldActive(activeBooking, now)) return { booking: activeBooking, isCreated: false };
+      throw new ApiError(409, "already_booked", "You have already booked this time");
     }
 
     const expiresAt = getHoldExpiry(slot.startAt, now);

@@ -17,6 +17,11 @@ function hasUnsettledCheckout(booking) {
   return booking.paymentStatus === "open" || booking.paymentStatus === "processing";
 }
 
+/** A charge is recorded whatever status the checkout was last known to have. */
+function hasUnpaidCheckout(booking) {
+  return booking.checkoutId !== null && booking.paymentStatus !== "paid";
+}
+
 function assertPayable(booking, now) {
   if (booking.state === "confirmed" || booking.state === "completed") {
     throw new ApiError(409, "already_paid", "This lesson is already paid for");
@@ -61,6 +66,8 @@ async function createCheckoutOrFailHold(app, booking, returnUrl) {
 export async function startPayment(app, booking, { note }) {
   assertPayable(booking, app.clock.getNow());
   const returnUrl = app.config.publicUrl + RETURN_PATH;
+  // The payer may have paid already, just before the app was killed.
+  await trySyncCheckout(app, booking);
   const checkout = booking.checkoutId
     ? null
     : await createCheckoutOrFailHold(app, booking, returnUrl);
@@ -93,15 +100,16 @@ async function recordCharge(app, client, booking, { paymentRef, amountMinor, cur
  * open checkout is expired first. Safe to repeat and to run concurrently.
  */
 export async function syncCheckout(app, booking, { shouldClose = false } = {}) {
-  if (!hasUnsettledCheckout(booking)) return;
+  if (!hasUnpaidCheckout(booking)) return;
   const checkout = shouldClose
     ? await app.paymentProcessor.closeCheckout(booking.checkoutId)
     : await app.paymentProcessor.getCheckout(booking.checkoutId);
   if (checkout.status === "open") return;
 
   await runWithLockedBooking(app, booking.id, async (client, lockedBooking) => {
-    if (!hasUnsettledCheckout(lockedBooking)) return;
+    if (!hasUnpaidCheckout(lockedBooking)) return;
     if (checkout.status === "paid") return recordCharge(app, client, lockedBooking, checkout);
+    if (!hasUnsettledCheckout(lockedBooking)) return;
     await updatePayment(client, booking.id, { status: checkout.status });
     if (checkout.status === "failed") await failHold(app, client, lockedBooking, "declined");
     if (checkout.status === "expired") {
@@ -124,6 +132,7 @@ export async function trySyncCheckout(app, booking, options) {
 /** Job: follows a checkout until it settles, whether or not a webhook arrives. */
 export async function reconcilePayment(app, bookingId) {
   const booking = await findBooking(app.pool, bookingId);
+  if (!hasUnsettledCheckout(booking)) return;
   const isHeld = isHoldActive(booking, app.clock.getNow());
   await syncCheckout(app, booking, { shouldClose: !isHeld });
   if (hasUnsettledCheckout(await findBooking(app.pool, bookingId))) {

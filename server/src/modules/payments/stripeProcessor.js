@@ -5,13 +5,17 @@ const SESSIONS_PATH = "/v1/checkout/sessions";
 const REFUNDS_PATH = "/v1/refunds";
 // Stripe refuses an expires_at that is less than 30 minutes away.
 const EXPIRY_MARGIN_SEC = 31 * 60;
+const EXPAND_INTENT = { "expand[]": "payment_intent" };
 const FAILED_INTENT_STATUSES = ["requires_payment_method", "canceled"];
 const REFUND_STATUSES = { succeeded: "succeeded", failed: "failed", canceled: "failed" };
 
+/** The PaymentIntent holds the money, so its status outranks that of an expired session. */
 function getCheckoutStatus(session) {
-  if (session.payment_status === "paid") return "paid";
-  if (session.status !== "complete") return session.status;
-  return FAILED_INTENT_STATUSES.includes(session.payment_intent?.status) ? "failed" : "processing";
+  const intentStatus = session.payment_intent?.status;
+  if (session.payment_status === "paid" || intentStatus === "succeeded") return "paid";
+  if (session.status === "open") return "open";
+  if (session.status === "expired") return intentStatus === "processing" ? "processing" : "expired";
+  return FAILED_INTENT_STATUSES.includes(intentStatus) ? "failed" : "processing";
 }
 
 /** `status` is open, processing, paid, failed or expired. */
@@ -59,14 +63,15 @@ export function createStripeProcessor(options) {
   }
 
   async function getCheckout(checkoutId) {
-    const query = { "expand[]": "payment_intent" };
-    return convertSession(await client.get(`${SESSIONS_PATH}/${checkoutId}`, query));
+    return convertSession(await client.get(`${SESSIONS_PATH}/${checkoutId}`, EXPAND_INTENT));
   }
 
   /** Expires an open checkout. Stripe refuses for any other, which is then returned as it is. */
   async function closeCheckout(checkoutId) {
     try {
-      return convertSession(await client.post(`${SESSIONS_PATH}/${checkoutId}/expire`, {}));
+      return convertSession(
+        await client.post(`${SESSIONS_PATH}/${checkoutId}/expire`, EXPAND_INTENT),
+      );
     } catch (error) {
       if (!(error.httpStatus >= 400 && error.httpStatus < 500)) throw error;
       return getCheckout(checkoutId);
