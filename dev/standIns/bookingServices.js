@@ -1,5 +1,5 @@
 import moment from "moment";
-import { useEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { colors, fonts, radii } from "@/theme";
 
 const INPUT_FORMATS = { date: "YYYY-MM-DD", time: "HH:mm" };
@@ -14,9 +14,16 @@ const INPUT_STYLE = {
   font: `16px ${fonts.bold}`,
 };
 
-/** A frame hides its address from another origin, so the dev server's pages post it on each load. */
-function PaymentWebView({ url, label, onPageLoad }) {
+/**
+ * A frame hides its address from another origin, so the dev server's pages post it on each load.
+ * It hides a failed load too, which a separate request detects.
+ */
+function PaymentWebView({ url, label, onPageLoad, onError }) {
   const frameRef = useRef(null);
+  const reportError = useEffectEvent(() => onError(url));
+  useEffect(() => {
+    fetch(url, { method: "HEAD" }).catch(() => reportError());
+  }, [url]);
   useEffect(() => {
     function handleMessage({ source, data }) {
       const isFromFrame = source === frameRef.current?.contentWindow;

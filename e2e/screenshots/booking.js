@@ -1,3 +1,4 @@
+import { PAYMENT_PAGE_PATH } from "../../server/dev/fakeProcessor/startFakeProcessor.js";
 import {
   chooseFirstSlot,
   createTeacher,
@@ -45,7 +46,7 @@ async function openTeacher(page) {
   await page.getByText("Choose a day").waitFor();
 }
 
-async function capturePayment(stack, { page, captureScreen }) {
+async function capturePayment(stack, { page, captureScreen, setServerUnreachable, context }) {
   const captureAfter = async (text, name) => {
     await page.getByText(text).first().waitFor();
     await captureScreen(name);
@@ -59,12 +60,25 @@ async function capturePayment(stack, { page, captureScreen }) {
   await page.getByLabel("Note for your teacher").fill("I’m learning Jasmine Flower.");
   await captureAfter(/^Held for/, "booking-confirm");
 
+  const isPaymentPageUrl = (url) => url.pathname.startsWith(PAYMENT_PAGE_PATH);
+  await context.route(isPaymentPageUrl, (route) => route.abort());
   await findButton(page, "Pay").click();
+  await captureAfter("The payment page didn’t load", "booking-payment-error");
+  await context.unroute(isPaymentPageUrl);
+  await findButton(page, "Load again").click();
   await findPaymentPage(page).getByLabel("Payment fails").waitFor();
   await captureScreen("booking-payment");
   await findButton(page, "Close payment").click();
   await captureAfter("Stop this payment?", "booking-stop-payment");
-  await findButton(page, "Keep paying").click();
+  await setServerUnreachable(true);
+  await findButton(page, "Stop payment").click();
+  await captureAfter("isn’t stopped yet", "booking-stopping");
+  await setServerUnreachable(false);
+  await findButton(page, "Try again").click();
+  await captureAfter("Payment stopped", "booking-stopped");
+
+  await findButton(page, "Try again").click();
+  await findButton(page, "Pay").click();
   await submitPaymentPage(page, "Payment fails");
   await captureAfter("The payment didn’t go through", "booking-failed");
 

@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { renderPortrait } from "../../server/dev/demoTeachers/portraits.js";
+import { suspendTeacher } from "../../server/src/modules/teachers/administration.js";
 import {
   addSlot,
   backdateBooking,
@@ -31,6 +32,7 @@ async function createLessons(stack, learner, teacher) {
   await backdateBooking(stack, cancelledLesson.id, 120);
   await holdSlot(learner, await addSlot(teacher, getInstantInHours(2)));
   await addSlot(teacher, getInstantInHours(4));
+  await addSlot(teacher, getInstantInHours(260));
 }
 
 function createSteps({ page, captureScreen }) {
@@ -71,6 +73,16 @@ async function captureTeacher(device) {
   const { openTab, captureAfter } = createSteps(device);
   await openTab("Teacher");
   await captureAfter("Times in", "teaching-calendar");
+  await page
+    .getByRole("radio", { name: /\d times?$/ })
+    .last()
+    .click();
+  await page
+    .getByRole("button", { name: /^Delete the/ })
+    .first()
+    .click();
+  await captureAfter("Delete this slot?", "teaching-delete-slot");
+  await findButton(page, "Keep slot").click();
   await findButton(page, "Add a slot").click();
   await page
     .getByLabel("Date", { exact: true })
@@ -99,6 +111,14 @@ async function captureTeacher(device) {
   await captureAfter("Currency", "teaching-profile-invalid");
 }
 
+async function captureSuspension(device) {
+  const { openTab, captureAfter } = createSteps(device);
+  await device.openApp("/teachers");
+  await openTab("Bookings");
+  await device.page.getByText("no longer available").first().waitFor();
+  await captureAfter("Your profile is suspended", "teaching-suspended");
+}
+
 export async function captureScreens({ stack, createDevice }) {
   const learner = await createAccount(stack, { displayName: "Amelia Hart" });
   const teacher = await createTeacher(stack);
@@ -112,6 +132,8 @@ export async function captureScreens({ stack, createDevice }) {
   const teacherDevice = await createDevice();
   await signIn(teacherDevice, teacher);
   await captureTeacher(teacherDevice);
+  await suspendTeacher(stack.app, teacher.email);
+  await captureSuspension(teacherDevice);
 
   const newTeacherDevice = await createDevice();
   const { openTab, captureAfter } = createSteps(newTeacherDevice);

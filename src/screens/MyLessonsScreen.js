@@ -11,10 +11,8 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { PagedCardList } from "@/components/teachers/PagedCardList";
-import { Text } from "@/components/Text";
-import { describeTimeZone } from "@/helpers/lessonTimes";
+import { TimeZoneCaption } from "@/components/teachers/TimeZoneCaption";
 import { selectUser } from "@/store/sessionSlice";
-import { colors } from "@/theme";
 
 const PERIOD_OPTIONS = [
   { value: "upcoming", label: "Upcoming" },
@@ -48,9 +46,7 @@ function LessonList({ user }) {
     <>
       <StaleListNotice />
       {paidBooking && <BookedBanner booking={paidBooking} />}
-      <Text variant="caption" color={colors.textSecondary}>
-        {`Times in ${describeTimeZone(bookings[0].startAt)}`}
-      </Text>
+      <TimeZoneCaption date={bookings[0].startAt} />
     </>
   );
   const action =

@@ -67,6 +67,11 @@ test.each(["confirmed", "completed", "cancelled_by_learner"])(
   },
 );
 
+test("a hold whose checkout may have been paid is not called unpaid", async () => {
+  await renderLesson({ state: "pending_payment", paymentStatus: "open" });
+  expect(screen.getByText("Payment not confirmed")).toBeOnTheScreen();
+});
+
 test("a teacher's cancellation shows its reason and a failed refund", async () => {
   await renderLesson({
     state: "cancelled_by_teacher",

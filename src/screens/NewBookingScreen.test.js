@@ -52,8 +52,8 @@ async function openPaymentPage(options) {
   await pressControl("Pay");
 }
 
-async function loadPage(url) {
-  fireEvent(screen.getByLabelText("Payment page"), "pageLoad", url);
+async function loadPage(url, eventName = "pageLoad") {
+  fireEvent(screen.getByLabelText("Payment page"), eventName, url);
   await advanceTime();
 }
 
@@ -103,6 +103,15 @@ describe("hold", () => {
   test("of a taken slot is refused with the reason", async () => {
     await openCheckout({ setRoutes: () => refuseRoute(server, HOLD_ROUTE, 409, "slot_taken") });
     expect(screen.getByText("This time was just taken")).toBeOnTheScreen();
+  });
+
+  test("of a time that the learner has already paid for leads to My lessons", async () => {
+    await openCheckout({ setRoutes: () => refuseRoute(server, HOLD_ROUTE, 409, "already_booked") });
+    expect(screen.getByText("You’ve already booked this time")).toBeOnTheScreen();
+
+    await pressControl("Go to My lessons");
+
+    expect(screen).toHavePathname("/my-lessons");
   });
 
   test("that failed is requested again by Pay", async () => {
@@ -193,9 +202,29 @@ describe("payment", () => {
     expect(screen).toHavePathname("/my-lessons");
   });
 
+  test("a stop that fails says so, and can be tried again", async () => {
+    await openPaymentPage();
+    refuseRoute(server, RELEASE_ROUTE, 500, "internal_error");
+    await loadPage(`${RETURN_URL}?result=cancelled`);
+    expect(screen.getByText("The payment isn’t stopped yet")).toBeOnTheScreen();
+    serveBooking(server, booking, { changesByAction: { release: RELEASED } });
+
+    await pressControl("Try again");
+
+    expect(screen.getByText("Payment stopped")).toBeOnTheScreen();
+  });
+
+  test("a return page that fails to load after paying gives 'still confirming'", async () => {
+    await openPaymentPage();
+
+    await loadPage(`${RETURN_URL}?result=submitted&checkoutId=cs_1`, "error");
+
+    expect(screen.getByText("Still confirming your payment")).toBeOnTheScreen();
+  });
+
   test("a page that fails to load can be loaded again", async () => {
     await openPaymentPage();
-    fireEvent(screen.getByLabelText("Payment page"), "error");
+    await loadPage("https://pay.test/1", "error");
 
     await pressControl("Load again");
 
@@ -205,7 +234,7 @@ describe("payment", () => {
   test.each([
     ["declined", "failed", null, "The payment didn’t go through", /haven’t been charged/],
     ["expired", "expired", null, "Time ran out", /haven’t been charged/],
-    ["expired", "processing", null, "Time ran out", /If it charges you, we refund you/],
+    ["expired", "processing", null, "Time ran out", /If you are charged, we refund you/],
     ["expired", "paid", "pending", "Time ran out", /Refund processing/],
   ])("failure %s with payment %s", async (failureReason, paymentStatus, refundStatus, ...texts) => {
     await openPaymentPage();

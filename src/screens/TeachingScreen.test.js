@@ -117,6 +117,7 @@ describe("bookings", () => {
   test("a future lesson shows its note and can be confirmed, but not completed", async () => {
     await openBookings({ note: "Grade 3" }, { confirm: { teacherConfirmedAt: getInstantIn(0) } });
     expect(screen.getByText("Grade 3")).toBeOnTheScreen();
+    expect(screen.getByText("Times in London time")).toBeOnTheScreen();
 
     await pressControl("Confirm");
 
@@ -144,7 +145,7 @@ describe("bookings", () => {
 
     const bodies = server.getRequests("POST /bookings/:id/cancel").map(({ body }) => body);
     expect(bodies).toEqual([{ reason: "I am ill" }]);
-    expect(screen.getByText("Cancelled by you")).toBeOnTheScreen();
+    expect(screen.getByText("Cancelled")).toBeOnTheScreen();
   });
 });
 

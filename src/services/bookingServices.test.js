@@ -35,6 +35,29 @@ test.each([
   expect(openURL.mock.calls).toEqual(isLoaded ? [] : [[url]]);
 });
 
+test("a link to a new window opens outside the payment page", () => {
+  render(<PaymentWebView url="https://pay.example" label="Payment page" />);
+
+  const nativeEvent = { targetUrl: "https://pay.example/terms" };
+  fireEvent(screen.getByLabelText("Payment page"), "openWindow", { nativeEvent });
+
+  expect(openURL).toHaveBeenLastCalledWith("https://pay.example/terms");
+});
+
+test.each([
+  ["error", "https://pay.example"],
+  ["httpError", "https://api.example/return"],
+])("the web view's %s event reports the requested address", (eventName, eventUrl) => {
+  const onError = jest.fn();
+  render(<PaymentWebView url="https://pay.example" label="Payment page" onError={onError} />);
+  const webView = screen.getByLabelText("Payment page");
+
+  fireEvent(webView, "loadStart", { nativeEvent: { url: "https://api.example/return" } });
+  fireEvent(webView, eventName, { nativeEvent: { url: eventUrl } });
+
+  expect(onError).toHaveBeenCalledWith("https://api.example/return");
+});
+
 test("the platform's picker reports the chosen time", () => {
   const chosenTime = new Date("2027-01-13T10:30:00Z");
   const onChange = jest.fn();
@@ -63,13 +86,15 @@ test.each([
   [600, 600, []],
 ])("a %ix%i photo is encoded as a JPEG of at most 1024 px", async (width, height, resizeCalls) => {
   const saveAsync = jest.fn(async () => ({ base64: "AAAA" }));
-  const context = { resize: jest.fn(), renderAsync: async () => ({ saveAsync }) };
+  const release = jest.fn();
+  const context = { resize: jest.fn(), renderAsync: async () => ({ saveAsync, release }), release };
   ImageManipulator.manipulate.mockReturnValue(context);
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///a.heic", width, height }] });
 
   expect(await imagePicker.pickPhoto()).toBe("AAAA");
   expect(context.resize.mock.calls).toEqual(resizeCalls);
   expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg", base64: true }));
+  expect(release).toHaveBeenCalledTimes(2);
 });
 
 test("cancelling the photo picker gives null", async () => {

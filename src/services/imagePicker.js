@@ -16,6 +16,8 @@ async function encodeAsJpeg({ uri, width, height }) {
     compress: JPEG_QUALITY,
     base64: true,
   });
+  context.release();
+  image.release();
   return result.base64;
 }
 

@@ -39,6 +39,9 @@ export function PendingBookingCard({ booking }) {
       <IconLine icon="timer" tone="accent">
         {`This time is held for you for ${formatDuration(remainingSec)}.`}
       </IconLine>
+      {booking.paymentStatus === "open" && (
+        <IconLine icon="shield-checkmark">If you have just paid, this updates by itself.</IconLine>
+      )}
       <ActionRow>
         <Button
           label="Finish booking"

@@ -12,7 +12,7 @@ const REFUNDS = {
 const UNSETTLED_CHARGE = {
   icon: "hourglass",
   tone: "info",
-  message: "Your bank hasn’t answered yet. If it charges you, we refund you in full.",
+  message: "We’re still checking this payment. If you are charged, we refund you in full.",
 };
 const NO_CHARGE = {
   icon: "shield-checkmark",
@@ -39,12 +39,20 @@ export function describeCharge(booking) {
 
 /** Returns `{ label, tone }` as the participant with `role`, "learner" or "teacher", sees it. */
 export function describeStatus({ state, paymentStatus, teacherConfirmedAt }, role) {
+  // The operator's refund and a suspension set this state too, so it may not be the teacher's act.
+  if (state === "cancelled_by_teacher" && role === "teacher") {
+    return { label: "Cancelled", tone: "danger" };
+  }
   if (state.startsWith("cancelled_by_")) {
     const party = state.replace("cancelled_by_", "");
     return { label: `Cancelled by ${party === role ? "you" : party}`, tone: "danger" };
   }
   if (state === "pending_payment" && paymentStatus === "processing") {
     return { label: "Confirming payment", tone: "accent" };
+  }
+  // An open checkout may have been paid without the server having heard of it.
+  if (state === "pending_payment" && paymentStatus === "open") {
+    return { label: "Payment not confirmed", tone: "accent" };
   }
   if (state === "confirmed" && teacherConfirmedAt) {
     return { label: role === "teacher" ? "Confirmed" : "Confirmed by teacher", tone: "primary" };

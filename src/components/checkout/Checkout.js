@@ -2,10 +2,11 @@ import { router } from "expo-router";
 import { FormikProvider, useFormik } from "formik";
 import { useEffect, useState } from "react";
 import { object, string } from "yup";
-import { ConfirmingStep, FailedStep, isHoldRefusal, RefusedStep } from "./OutcomeSteps";
+import { FailedStep, isHoldRefusal, RefusedStep } from "./OutcomeSteps";
 import { ParentalGate } from "./ParentalGate";
 import { PaymentStep } from "./PaymentStep";
 import { MAX_NOTE_LENGTH, ReviewStep } from "./ReviewStep";
+import { ConfirmingStep, StoppingStep } from "./UnsettledSteps";
 import { useCheckout } from "./useCheckout";
 
 const NOTE_SCHEMA = object({
@@ -38,6 +39,9 @@ export function Checkout({ user, offer, initialBookingId }) {
   if (step === "paid") return null;
   if (step === "paying") return <PaymentStep checkout={checkout} />;
   if (step === "failed") return <FailedStep booking={booking} onRetry={checkout.restartCheckout} />;
+  if (step === "stopping") {
+    return <StoppingStep booking={booking} onRetry={checkout.abandonPayment} />;
+  }
   if (step === "confirming") {
     return <ConfirmingStep booking={booking} onCheck={checkout.refetchBooking} />;
   }

@@ -1,14 +1,10 @@
 import { router } from "expo-router";
-import { useState } from "react";
-import { useSelector } from "react-redux";
-import { selectIsOnline } from "@/store/connectivitySlice";
 import { describeCharge } from "../bookings/bookingStatus";
 import { Button } from "../Button";
 import { EmptyState } from "../EmptyState";
 import { Notice } from "../Notice";
 import { Screen } from "../Screen";
 import { ScreenHeader } from "../ScreenHeader";
-import { HoldCountdown } from "./HoldCountdown";
 
 const WITHDRAWN_SLOT = {
   title: "This time is no longer offered",
@@ -17,7 +13,11 @@ const WITHDRAWN_SLOT = {
 const REFUSALS = {
   slot_taken: {
     title: "This time was just taken",
-    message: "Another learner chose it a moment ago. You haven’t been charged.",
+    message: "Another learner chose it a moment ago.",
+  },
+  already_booked: {
+    title: "You’ve already booked this time",
+    message: "It’s paid for, and waiting for you in My lessons.",
   },
   slot_unavailable: WITHDRAWN_SLOT,
   slot_not_found: WITHDRAWN_SLOT,
@@ -27,11 +27,12 @@ const REFUSALS = {
     message: "Pay for one or release it in My lessons, then choose this time again.",
   },
 };
+const REFUSALS_RESOLVED_IN_MY_LESSONS = ["already_booked", "too_many_holds"];
 const FAILURES = {
   expired: {
     icon: "timer",
     title: "Time ran out",
-    message: "The payment wasn’t finished in time, so the lesson isn’t booked.",
+    message: "The payment wasn’t confirmed in time, so the lesson isn’t booked.",
   },
   declined: {
     icon: "card",
@@ -60,8 +61,6 @@ const FAILURES = {
   },
 };
 
-const openMyLessons = () => router.dismissTo("/my-lessons");
-
 function AnotherTimeButton({ teacherId, variant }) {
   const openTeacher = () => router.dismissTo(`/teachers/${teacherId}`);
   return <Button label="Choose another time" variant={variant} onPress={openTeacher} />;
@@ -73,12 +72,11 @@ export function isHoldRefusal(error) {
 }
 
 export function RefusedStep({ error, offer }) {
-  const footer =
-    error.code === "too_many_holds" ? (
-      <Button label="Go to My lessons" onPress={openMyLessons} />
-    ) : (
-      <AnotherTimeButton teacherId={offer.teacherId} />
-    );
+  const footer = REFUSALS_RESOLVED_IN_MY_LESSONS.includes(error.code) ? (
+    <Button label="Go to My lessons" onPress={() => router.dismissTo("/my-lessons")} />
+  ) : (
+    <AnotherTimeButton teacherId={offer.teacherId} />
+  );
   return (
     <Screen header={<ScreenHeader title="Confirm booking" />} footer={footer}>
       <EmptyState icon="calendar" {...REFUSALS[error.code]} />
@@ -100,47 +98,6 @@ export function FailedStep({ booking, onRetry }) {
     <Screen header={<ScreenHeader title="Payment" />} footer={footer}>
       <EmptyState scene="clouds" {...FAILURES[booking.failureReason]} />
       <Notice {...describeCharge(booking)} />
-    </Screen>
-  );
-}
-
-export function ConfirmingStep({ booking, onCheck }) {
-  const isOnline = useSelector(selectIsOnline);
-  const [isChecking, setIsChecking] = useState(false);
-
-  async function checkPayment() {
-    setIsChecking(true);
-    await onCheck();
-    setIsChecking(false);
-  }
-
-  const header = (
-    <ScreenHeader title="Payment">
-      <HoldCountdown booking={booking} />
-    </ScreenHeader>
-  );
-  const footer = (
-    <>
-      <Button label="Check again" icon="refresh" isLoading={isChecking} onPress={checkPayment} />
-      <Button label="Go to My lessons" variant="secondary" onPress={openMyLessons} />
-    </>
-  );
-  return (
-    <Screen header={header} footer={footer}>
-      <EmptyState
-        icon="hourglass"
-        title="Still confirming your payment"
-        message={
-          isOnline
-            ? "Please don’t pay again. We keep checking, even if you close the app."
-            : "Please don’t pay again. The result will show once you’re back online."
-        }
-      />
-      <Notice
-        icon="shield-checkmark"
-        tone="primary"
-        message="If you are charged, you get either this lesson or a full refund."
-      />
     </Screen>
   );
 }

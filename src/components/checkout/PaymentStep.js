@@ -28,11 +28,13 @@ export function PaymentStep({ checkout }) {
     checkout.abandonPayment();
   }
 
-  function handlePageLoad(url) {
+  /** The return address gives the payer's choice even when its page fails to load. */
+  function handleLoadEnd(url, loadStatus) {
     const result = getPaymentResult(url, returnUrl);
     if (result === "submitted") checkout.awaitPaymentResult();
     else if (result === "cancelled") stopPayment();
-    else setPageStatus("loaded");
+    // A load event follows an HTTP error, and must not replace it.
+    else setPageStatus((status) => (status === "failed" ? status : loadStatus));
   }
 
   const header = (
@@ -58,8 +60,8 @@ export function PaymentStep({ checkout }) {
             <PaymentWebView
               url={paymentUrl}
               label="Payment page"
-              onPageLoad={handlePageLoad}
-              onError={() => setPageStatus("failed")}
+              onPageLoad={(url) => handleLoadEnd(url, "loaded")}
+              onError={(url) => handleLoadEnd(url, "failed")}
             />
           )}
           {pageStatus !== "loaded" && (

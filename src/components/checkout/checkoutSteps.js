@@ -1,17 +1,16 @@
 /**
- * Returns what the checkout shows: "review", "paying", "confirming", "failed" or "paid".
- * Only the server's booking can end a checkout; the web view's return address never does.
+ * Returns what the checkout shows: "review", "paying", "stopping", "confirming", "failed" or "paid".
+ * `localStep` is how far the payer has come. Only the server's booking can end a checkout.
  */
-export function getCheckoutStep({ booking, isPaymentPageOpen, isAwaitingResult }) {
+export function getCheckoutStep({ booking, localStep }) {
   if (!booking) return "review";
   if (booking.state === "payment_failed") return "failed";
   if (booking.state !== "pending_payment") return "paid";
-  if (isAwaitingResult || booking.paymentStatus === "processing") return "confirming";
-  return isPaymentPageOpen ? "paying" : "review";
+  return booking.paymentStatus === "processing" ? "confirming" : localStep;
 }
 
 /** Returns "submitted" or "cancelled" when `url` is the server's return page, and otherwise null. */
 export function getPaymentResult(url, returnUrl) {
   if (!url.startsWith(`${returnUrl}?`)) return null;
-  return new URLSearchParams(url.slice(returnUrl.length)).get("result");
+  return new URL(url).searchParams.get("result");
 }

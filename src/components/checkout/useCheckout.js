@@ -7,6 +7,7 @@ import { useStoreCheckout } from "./useInterruptedCheckout";
 
 // These end the hold, so the refetched booking explains them.
 const SETTLING_ERROR_CODES = ["already_paid", "hold_expired", "payment_unavailable"];
+const STEPS_RELEASED_ON_LEAVING = ["review", "paying", "stopping"];
 const CHANGED_OFFER_MESSAGE = "The price or time has just changed. Check it, then tap Pay.";
 
 function isSameOffer(offer, booking) {
@@ -22,14 +23,13 @@ export function useCheckout({ user, offer, initialBookingId }) {
   const { booking } = hold;
   const [sendPayment] = useStartPaymentMutation();
   const [paymentPage, setPaymentPage] = useState(null);
-  const [isAwaitingResult, setIsAwaitingResult] = useState(false);
+  const [localStep, setLocalStep] = useState("review");
   const [problemMessage, setProblemMessage] = useState(null);
   const [isStartingPayment, setIsStartingPayment] = useState(false);
   // State alone would let through a second tap that arrives before the next render.
   const isPayLocked = useRef(false);
 
-  const isPaymentPageOpen = paymentPage !== null;
-  const step = getCheckoutStep({ booking, isPaymentPageOpen, isAwaitingResult });
+  const step = getCheckoutStep({ booking, localStep });
   const isPaymentInProgress = step === "paying" || step === "confirming";
   useStoreCheckout(isPaymentInProgress ? booking.id : initialBookingId);
 
@@ -37,7 +37,7 @@ export function useCheckout({ user, offer, initialBookingId }) {
     if (!initialBookingId && !user.isUnder16) hold.holdSlot();
   });
   const leaveCheckout = useEffectEvent(() => {
-    if (step === "review" || step === "paying") hold.releaseHold();
+    if (STEPS_RELEASED_ON_LEAVING.includes(step)) hold.releaseHold();
   });
   useEffect(() => {
     enterCheckout();
@@ -50,9 +50,12 @@ export function useCheckout({ user, offer, initialBookingId }) {
     if (!heldBooking) return null;
     if (!booking && !isSameOffer(offer, heldBooking)) return CHANGED_OFFER_MESSAGE;
     const { data, error } = await sendPayment({ bookingId: heldBooking.id, note });
-    if (data) setPaymentPage(data);
-    if (!error || SETTLING_ERROR_CODES.includes(error.code)) return null;
-    return getBookingErrorMessage(error);
+    if (error) {
+      return SETTLING_ERROR_CODES.includes(error.code) ? null : getBookingErrorMessage(error);
+    }
+    setPaymentPage(data);
+    setLocalStep("paying");
+    return null;
   }
 
   async function payForLesson(note) {
@@ -65,19 +68,18 @@ export function useCheckout({ user, offer, initialBookingId }) {
   }
 
   function awaitPaymentResult() {
-    setIsAwaitingResult(true);
+    setLocalStep("confirming");
     hold.refetchBooking();
   }
 
   /** The payer may have paid just before closing the page, so only the server's answer counts. */
   async function abandonPayment() {
     const { error } = await hold.releaseHold();
-    if (error) setIsAwaitingResult(true);
+    if (error) setLocalStep("stopping");
   }
 
   function restartCheckout() {
-    setPaymentPage(null);
-    setIsAwaitingResult(false);
+    setLocalStep("review");
     setProblemMessage(null);
     hold.forgetBooking();
     if (!user.isUnder16) hold.holdSlot();

@@ -5,7 +5,6 @@ import { useSelector } from "react-redux";
 import { useGetOpenSlotsQuery } from "@/api/teachersApi";
 import {
   CALENDAR_DAY_COUNT,
-  describeTimeZone,
   formatDay,
   formatTime,
   getCalendarEnd,
@@ -15,7 +14,7 @@ import {
 import { useRefetchWhileVisible } from "@/hooks/useRefetchWhileVisible";
 import { useSignIn } from "@/hooks/useSignIn";
 import { selectUser } from "@/store/sessionSlice";
-import { colors, radii, spacing } from "@/theme";
+import { radii, spacing } from "@/theme";
 import { Button } from "../Button";
 import { Card } from "../Card";
 import { EmptyState } from "../EmptyState";
@@ -24,6 +23,7 @@ import { Skeleton, SkeletonBlock } from "../Skeleton";
 import { Text } from "../Text";
 import { DayGrid } from "./DayGrid";
 import { IconLine } from "./IconLine";
+import { TimeZoneCaption } from "./TimeZoneCaption";
 import { useToday } from "./useToday";
 
 const LARGE_FONT_SCALE = 1.5;
@@ -94,9 +94,7 @@ export function OpenSlots({ teacherId }) {
           <Text role="heading" variant="section">
             Choose a day
           </Text>
-          <Text variant="caption" color={colors.textSecondary}>
-            {`Times in ${describeTimeZone(today)}`}
-          </Text>
+          <TimeZoneCaption date={today} />
         </View>
         <DayGrid
           days={days}

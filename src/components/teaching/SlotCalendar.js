@@ -5,7 +5,6 @@ import { useGetOwnSlotsQuery } from "@/api/teachingApi";
 import {
   addDays,
   CALENDAR_DAY_COUNT,
-  describeTimeZone,
   formatDay,
   getDay,
   groupSlotsByDay,
@@ -23,6 +22,7 @@ import { IconButton } from "../IconButton";
 import { MenuList } from "../MenuList";
 import { Skeleton, SkeletonBlock } from "../Skeleton";
 import { DayGrid } from "../teachers/DayGrid";
+import { TimeZoneCaption } from "../teachers/TimeZoneCaption";
 import { useToday } from "../teachers/useToday";
 import { Text } from "../Text";
 import { AddSlotSheet } from "./AddSlotSheet";
@@ -37,9 +37,7 @@ function CalendarPager({ days, isFirstPage, onSelect }) {
         <Text role="heading" variant="section" maxFontSizeMultiplier={1.4}>
           {[firstDay, days.at(-1)].map((day) => moment(day).format("D MMM")).join(" – ")}
         </Text>
-        <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
-          {`Times in ${describeTimeZone(firstDay)}`}
-        </Text>
+        <TimeZoneCaption date={firstDay} maxFontSizeMultiplier={1.4} />
       </View>
       <IconButton
         icon="chevron-back"

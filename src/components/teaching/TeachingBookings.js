@@ -3,6 +3,7 @@ import { useBookings } from "../bookings/useBookings";
 import { EmptyState } from "../EmptyState";
 import { Screen } from "../Screen";
 import { PagedCardList } from "../teachers/PagedCardList";
+import { TimeZoneCaption } from "../teachers/TimeZoneCaption";
 import { TeacherBookingCard } from "./TeacherBookingCard";
 
 const EMPTY_STATES = {
@@ -24,6 +25,7 @@ export function TeachingBookings({ userId, period, header, onOpenCalendar }) {
           <>
             {header}
             {bookings.length > 0 && <StaleListNotice />}
+            {bookings.length > 0 && <TimeZoneCaption date={bookings[0].startAt} />}
           </>
         }
         emptyState={
