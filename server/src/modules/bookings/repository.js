@@ -38,7 +38,9 @@ const LIST_CONDITIONS = {
     upcoming: "state <> 'completed' AND end_at > clock.finished_before",
   },
   teacher: {
-    visible: "teachers.user_id = $1 AND state NOT IN ('pending_payment', 'payment_failed')",
+    // The subquery lets bookings_by_teacher supply the order, so a page does not sort the history.
+    visible: `teacher_id = (SELECT id FROM teachers WHERE user_id = $1)
+      AND state NOT IN ('pending_payment', 'payment_failed')`,
     upcoming: "state = 'confirmed' OR (state <> 'completed' AND end_at > clock.finished_before)",
   },
 };
@@ -47,21 +49,18 @@ async function selectBookings(client, clauses, values) {
   return (await client.query(`${SELECT_BOOKINGS} ${clauses}`, values)).rows;
 }
 
-/** A prepared statement, because planning this join takes longer than running it for one row. */
-async function selectBooking(client, statementName, condition, value) {
-  const text = `${SELECT_BOOKINGS} WHERE ${condition}`;
-  const { rows } = await client.query({ name: statementName, text, values: [value] });
-  return rows[0] ?? null;
+async function selectBooking(client, condition, value) {
+  return (await selectBookings(client, `WHERE ${condition}`, [value]))[0] ?? null;
 }
 
 export function findBooking(client, bookingId) {
-  return selectBooking(client, "find-booking", "bookings.id = $1", bookingId);
+  return selectBooking(client, "bookings.id = $1", bookingId);
 }
 
 /** Returns the booking that holds or occupies the slot, or null. */
 export function findActiveBooking(client, slotId) {
   const condition = "slot_id = $1 AND state IN ('pending_payment', 'confirmed', 'completed')";
-  return selectBooking(client, "find-active-booking", condition, slotId);
+  return selectBooking(client, condition, slotId);
 }
 
 /**

@@ -26,9 +26,9 @@ export function assertApproved(teacher) {
 
 export function createProfileView(profile) {
   return {
-    ...profile,
     approved: profile.status === "approved",
     currencyDigits: getCurrency(profile.currency).digits,
+    ...profile,
   };
 }
 
