@@ -59,6 +59,8 @@ function LessonList({ user }) {
       <PagedCardList
         key={period}
         query={query}
+        // Directly under its banner, where a failed attempt at the same time would contradict it.
+        firstItemId={paidBooking?.id}
         loadingLabel="Loading lessons"
         header={listHeader || null}
         emptyState={

@@ -3,6 +3,7 @@ import { refuseRoute } from "@test/fixtures/accounts";
 import {
   CHILD,
   createBooking,
+  createPage,
   getInstantIn,
   HOUR_MS,
   LEARNER,
@@ -66,6 +67,19 @@ test.each(["confirmed", "completed", "cancelled_by_learner"])(
     expect(screen.queryByText(/refund/i)).toBeNull();
   },
 );
+
+test("the lesson just paid for precedes a failed attempt at the same time", async () => {
+  const services = await createFakeServices();
+  const serverTime = getInstantIn(0);
+  const failedBooking = createBooking({ id: "failed", state: "payment_failed", serverTime });
+  const paidBooking = createBooking({ id: "paid", serverTime });
+  services.server.setRoute("GET /bookings", () => createPage([failedBooking, paidBooking]));
+
+  await renderScreen(MyLessonsScreen, { url: "/?paidBookingId=paid", services, user: LEARNER });
+
+  const labels = screen.getAllByText(/^(Booked|Not booked)$/).map(({ props }) => props.children);
+  expect(labels).toEqual(["Booked", "Not booked"]);
+});
 
 test("a hold whose checkout may have been paid is not called unpaid", async () => {
   await renderLesson({ state: "pending_payment", paymentStatus: "open" });

@@ -27,11 +27,22 @@ function CardSkeleton({ label, cardCount }) {
   );
 }
 
+function moveItemToFront(items, itemId) {
+  return [...items.filter(({ id }) => id === itemId), ...items.filter(({ id }) => id !== itemId)];
+}
+
 /**
  * Lists the items of an infinite `query`, for a `Screen` with `isScrollable={false}`.
  * It is a FlatList because cards hold dialogs and typed text, which must not be recycled.
  */
-export function PagedCardList({ query, loadingLabel, header, emptyState, renderCard }) {
+export function PagedCardList({
+  query,
+  firstItemId,
+  loadingLabel,
+  header,
+  emptyState,
+  renderCard,
+}) {
   const contentPadding = useContentPadding();
   const items = listPageItems(query.currentData);
 
@@ -49,7 +60,7 @@ export function PagedCardList({ query, loadingLabel, header, emptyState, renderC
 
   return (
     <FlatList
-      data={items}
+      data={items && moveItemToFront(items, firstItemId)}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderCard(item)}
       ListHeaderComponent={header}
