@@ -77,6 +77,18 @@ test("an unreachable server gives the same list as airplane mode", async (t) => 
   assert.deepEqual(await getListedScores(page), [JASMINE_FLOWER]);
 });
 
+test("a linked score leads back to the library, where typing keeps the focus as results change", async (t) => {
+  const { page } = await openTestDevice(t, stack, {
+    path: "/scores/jasmine-flower",
+    viewport: { width: 320, height: 568 },
+  });
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await page.getByRole("searchbox").pressSequentially("mo li", { delay: 400 });
+
+  assert.equal(await page.getByRole("searchbox").inputValue(), "mo li");
+});
+
 test("scrolling reaches the last score of the library, and the tab returns to the top", async (t) => {
   const { page } = await openTestDevice(t, stack);
   const { rows } = await stack.pool.query(

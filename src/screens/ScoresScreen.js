@@ -41,7 +41,7 @@ export function ScoresScreen() {
   }
 
   function handleEndReached() {
-    // After a failure only the footer's button retries, since this event repeats on each render.
+    // After a failure only the footer's button retries, since this event repeats whenever the footer changes.
     if (!results.hasPageError) results.loadMore?.();
   }
 

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { RefreshControl } from "react-native";
+import { FlatList } from "react-native";
 import { downloadScore } from "@/store/downloadThunks";
 import { createFakeServices } from "@test/createFakeServices";
 import { FakeApiError } from "@test/fakes/server";
@@ -37,6 +37,11 @@ function getListedTitles() {
 async function typeQuery(text) {
   fireEvent.changeText(screen.getByLabelText("Search title or composer"), text);
   await advanceTime(300);
+  await advanceTime();
+}
+
+async function fireListEvent(eventName) {
+  fireEvent(screen.UNSAFE_getByType(FlatList), eventName);
   await advanceTime();
 }
 
@@ -199,8 +204,7 @@ test("lists a newly published score after a pull to refresh", async () => {
   const { services } = await renderLibrary(({ server }) => serveScores(server, [jasmine]));
   serveScores(services.server, [jasmine, spring]);
 
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
-  await advanceTime();
+  await fireListEvent("refresh");
 
   expect(getListedTitles()).toEqual(["Jasmine Flower", "Spring River"]);
 });
@@ -214,7 +218,8 @@ test("requests a failed page again only when the learner asks", async () => {
       query.cursor ? getNextPage() : { items: [jasmine], nextCursor: "2" },
     ),
   );
-  for (let step = 0; step < 5; step += 1) await advanceTime();
+  await fireListEvent("endReached");
+  await fireListEvent("endReached");
   expect(getNextPage).toHaveBeenCalledTimes(1);
   getNextPage.mockReturnValue({ items: [spring], nextCursor: null });
 
