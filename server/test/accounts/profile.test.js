@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import fc from "fast-check";
 import { parseDisplayName, parseEmail, parseFields } from "../../src/modules/users/fields.js";
+import { getProfile } from "../../src/modules/users/profile.js";
+import { deleteUser } from "../../src/modules/users/repository.js";
 import { createUserClient } from "../support/clients.js";
 import { createTestApp } from "../support/createTestApp.js";
 import { getMailLinks, submitPageForm } from "../support/pageClient.js";
@@ -64,6 +66,13 @@ test("voids the parent's link when the birth year changes again", async () => {
   await child.patch("/me", { birthYear: 2018 });
 
   assert.equal((await app.inject(getMailLinks(app, child.user.email)[0])).statusCode, 410);
+});
+
+test("answers 401 for an account that is deleted after authentication", async () => {
+  const { user } = await createUserClient(app);
+  await deleteUser(app.pool, user.id);
+
+  await assert.rejects(getProfile(app, user.id), { statusCode: 401 });
 });
 
 test("parses an e-mail address the same in any case and with surrounding spaces", () => {

@@ -11,7 +11,7 @@ async function sendAccountMail(app, { to, subject, createParagraphs }) {
   try {
     await app.mailer.sendMail({ to, subject, text });
   } catch (error) {
-    app.log.error({ reason: error.message }, "account e-mail failed");
+    app.log.error({ err: error }, "account e-mail failed");
     throw new ApiError(503, "mail_unavailable", "The e-mail could not be sent; retry shortly");
   }
 }

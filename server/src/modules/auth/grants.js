@@ -5,14 +5,13 @@ export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 180 * DAY_MS;
 
 export async function findUserByAccessToken(pool, accessToken, now) {
-  const { rows } = await pool.query({
-    name: "find-user-by-access-token",
-    text: `SELECT users.id, display_name AS "displayName", birth_year AS "birthYear", role,
-                  COALESCE(email, parent_email) AS "contactEmail"
-           FROM access_tokens JOIN grants ON grants.id = grant_id JOIN users USING (auth_subject)
-           WHERE token_hash = $1 AND access_tokens.expires_at > $2`,
-    values: [hashToken(accessToken), now],
-  });
+  const { rows } = await pool.query(
+    `SELECT users.id, display_name AS "displayName", birth_year AS "birthYear", role,
+            COALESCE(email, parent_email) AS "contactEmail"
+     FROM access_tokens JOIN grants ON grants.id = grant_id JOIN users USING (auth_subject)
+     WHERE token_hash = $1 AND access_tokens.expires_at > $2`,
+    [hashToken(accessToken), now],
+  );
   return rows[0] ?? null;
 }
 

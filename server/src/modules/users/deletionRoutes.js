@@ -12,7 +12,8 @@ import { RATE_LIMITS } from "../../rateLimits/limits.js";
 import { verifyCredentials } from "../auth/passwords.js";
 import { closeAccountBookings, previewAccountClosure } from "../bookings/accountClosure.js";
 import { filterDeletedUserIds, insertDeletionNotice } from "./deletionNotices.js";
-import { deleteUser, findUserById } from "./repository.js";
+import { getAuthenticatedUser } from "./profile.js";
+import { deleteUser } from "./repository.js";
 
 const PREVIEW_SCHEMA = {
   operationId: "previewAccountDeletion",
@@ -92,7 +93,7 @@ export default async function registerDeletionRoutes(app) {
   );
 
   app.delete("/me", { schema: DELETE_SCHEMA }, async (request, reply) => {
-    const { login } = await findUserById(app.pool, request.user.id);
+    const { login } = await getAuthenticatedUser(app, request.user.id);
     const user = await verifyCredentials(app, { login, password: request.body.password });
     if (!user) throw new ApiError(403, "wrong_password", "password does not match the account");
     await deleteAccount(app, user);

@@ -5,9 +5,16 @@ import { isUnder16 } from "./age.js";
 import { parseBirthYear, parseDisplayName, parseFields } from "./fields.js";
 import { findUserById, updateUser } from "./repository.js";
 
+/** Throws a 401 when the account was deleted after the request was authenticated. */
+export async function getAuthenticatedUser(app, userId) {
+  const user = await findUserById(app.pool, userId);
+  if (!user) throw new ApiError(401, "unauthenticated", "The account no longer exists");
+  return user;
+}
+
 export async function getProfile(app, userId) {
   const now = app.clock.getNow();
-  const { passwordHash, ...user } = await findUserById(app.pool, userId);
+  const { passwordHash, ...user } = await getAuthenticatedUser(app, userId);
   return {
     ...user,
     isUnder16: isUnder16(user.birthYear, now),
@@ -31,7 +38,7 @@ export async function updateProfile(app, userId, changes) {
   }
 
   const { displayName, birthYear } = values;
-  const user = await findUserById(app.pool, userId);
+  const user = await getAuthenticatedUser(app, userId);
   const needsParent = isUnder16(user.birthYear, now) && birthYear < user.birthYear;
   if (needsParent) {
     await sendBirthYearMail(app, user, birthYear).catch(async (error) => {

@@ -1,4 +1,4 @@
-/* global document, window */
+/* global document */
 // Progressive enhancement: every page also works without this script.
 for (const button of document.querySelectorAll("[data-password-toggle]")) {
   const input = document.getElementById(button.dataset.passwordToggle);
