@@ -107,6 +107,7 @@ async function captureTeacher(device) {
   await fileChooser.setFiles({ name: "photo.png", mimeType: "image/png", buffer });
   await captureAfter("Change photo", "teaching-profile-photo");
   await page.getByLabel("Price for").fill("5000");
+  await page.getByText("Photo saved").waitFor({ state: "hidden" });
   await findButton(page, "Save profile").click();
   await captureAfter("Currency", "teaching-profile-invalid");
 }
