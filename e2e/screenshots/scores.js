@@ -64,7 +64,7 @@ async function captureDetail({ page, context, openApp, captureScreen }) {
   await captureScreen("downloads-remove");
 
   await openApp("/favourites");
-  await page.getByText("Jasmine Flower").waitFor();
+  await page.getByRole("button", { name: /^Jasmine Flower,/ }).waitFor();
   await captureScreen("favourites");
 
   await openApp("/scores/withdrawn");
