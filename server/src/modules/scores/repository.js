@@ -16,3 +16,12 @@ export async function findScore(client, id) {
   );
   return rows[0] ?? null;
 }
+
+/** Returns a text that changes whenever the published score does, or null. */
+export async function findScoreVersion(client, id) {
+  const { rows } = await client.query(
+    "SELECT updated_at::text AS version FROM scores WHERE id = $1 AND withdrawn_at IS NULL",
+    [id],
+  );
+  return rows[0]?.version ?? null;
+}

@@ -1,5 +1,6 @@
 import { ApiError } from "../../http/ApiError.js";
-import { findScore } from "./repository.js";
+import { createResponseCache } from "../../http/responseCache.js";
+import { findScore, findScoreVersion } from "./repository.js";
 import {
   GET_SCORE_SCHEMA,
   LIST_SCORES_SCHEMA,
@@ -7,6 +8,13 @@ import {
   SCORE_SUMMARY_SCHEMA,
 } from "./schemas.js";
 import { searchScores } from "./search.js";
+
+const MAX_CACHED_SCORE_COUNT = 200;
+
+function assertFound(value, id) {
+  if (!value) throw new ApiError(404, "score_not_found", `No published score has the id ${id}`);
+  return value;
+}
 
 export default async function registerScoreRoutes(app) {
   app.addSchema(SCORE_SUMMARY_SCHEMA);
@@ -16,10 +24,12 @@ export default async function registerScoreRoutes(app) {
     searchScores(app.pool, request.query),
   );
 
-  app.get("/scores/:id", { schema: GET_SCORE_SCHEMA }, async (request) => {
-    const { id } = request.params;
-    const score = await findScore(app.pool, id);
-    if (!score) throw new ApiError(404, "score_not_found", `No published score has the id ${id}`);
-    return score;
+  const sendCachedJson = createResponseCache({ maxEntryCount: MAX_CACHED_SCORE_COUNT });
+
+  app.get("/scores/:id", { schema: GET_SCORE_SCHEMA }, async ({ params: { id } }, reply) => {
+    const version = assertFound(await findScoreVersion(app.pool, id), id);
+    return sendCachedJson(reply, `${id} ${version}`, async () =>
+      assertFound(await findScore(app.pool, id), id),
+    );
   });
 }
