@@ -97,6 +97,19 @@ for (const [query, expectedIds] of FILTER_CASES) {
   });
 }
 
+test("the cursors of a small library lead from title matches to composer matches", async () => {
+  const ids = [];
+  let cursor;
+  do {
+    const query = { q: "spring", limit: 1, ...(cursor && { cursor }) };
+    const page = (await app.inject({ url: "/scores", query })).json();
+    ids.push(...page.items.map((score) => score.id));
+    cursor = page.nextCursor;
+  } while (cursor);
+
+  assert.deepEqual(ids, SPRING_IDS);
+});
+
 const INVALID_QUERIES = {
   "a difficulty above 5": { difficulty: "6" },
   "an unknown era": { era: "baroque" },

@@ -11,26 +11,21 @@ export const SCAN_ROW_LIMIT = 1000;
 const decodeCursor = createCursorDecoder([{ enum: [0, 1] }, RANK_SCHEMA, SCORE_ID_SCHEMA]);
 const BEFORE_FIRST_ROW = [0, -1, ""];
 
-// A name makes each connection parse the statement once. migrations/011 defines the functions.
-const SEARCH_STATEMENT = {
-  name: "searchScores",
-  text: `SELECT ${SUMMARY_COLUMNS}, get_match_tier(title_search_text, composer_search_text, $1) AS tier
-    FROM search_scores($1, $2, $3, $4, $5, $6, $7, ${SCAN_ROW_LIMIT})`,
-};
+// migrations/011_score_search.sql defines search_scores.
+const SEARCH_SQL = `SELECT ${SUMMARY_COLUMNS}, tier FROM (
+  SELECT (score).*, tier FROM search_scores($1, $2, $3, $4, $5, $6, $7, ${SCAN_ROW_LIMIT})
+) AS matches`;
 
 /** Returns one page of the published scores that contain every term of `q` and pass `filters`. */
 export async function searchScores(pool, { q = "", limit, cursor, ...filters }) {
   const terms = getSearchTerms(q);
   const filterQuery = buildFilterQuery(filters);
-  const { rows } = await pool.query({
-    ...SEARCH_STATEMENT,
-    values: [
-      terms.map(buildLikePattern),
-      filterQuery,
-      buildIndexQueries(terms, filterQuery),
-      ...(cursor ? decodeCursor(cursor) : BEFORE_FIRST_ROW),
-      limit + 1,
-    ],
-  });
+  const { rows } = await pool.query(SEARCH_SQL, [
+    terms.map(buildLikePattern),
+    filterQuery,
+    buildIndexQueries(terms, filterQuery),
+    ...(cursor ? decodeCursor(cursor) : BEFORE_FIRST_ROW),
+    limit + 1,
+  ]);
   return createPage(rows, limit, (row) => [row.tier, row.rank, row.id]);
 }
