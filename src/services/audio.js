@@ -1,7 +1,8 @@
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { AudioContext, AudioManager, PlaybackNotificationManager } from "react-native-audio-api";
 
 import { createAudioSession } from "../audio/audioSession.js";
+import { watchAndroidOutputs, watchOutputState } from "./audioOutputWatchers.js";
 
 const SESSION_OPTIONS = {
   // The playback category sounds with the ring switch off and with the screen locked.
@@ -22,18 +23,7 @@ const STOP_EVENTS = [
   "playbackNotificationDismissed",
 ];
 
-const OUTPUT_CHECK_INTERVAL_MS = 1000;
 const FADE_OUT_MS = 100;
-
-/** Calls `onFailure` when the output has stopped with no event. Returns the interval's id. */
-function watchOutput(audioContext, onFailure) {
-  let failedCheckCount = 0;
-  return setInterval(() => {
-    failedCheckCount = audioContext.state === "running" ? 0 : failedCheckCount + 1;
-    // One failed check can be the library restarting its stream for a new route.
-    if (failedCheckCount === 2) onFailure();
-  }, OUTPUT_CHECK_INTERVAL_MS);
-}
 
 /** On Android the notification also holds the foreground service that keeps the process alive. */
 async function updateNotification(title) {
@@ -51,7 +41,7 @@ async function updateNotification(title) {
 export function createAudioService() {
   let audioContext = null;
   let appliedMode = null;
-  let outputCheckId;
+  const watcherCleanups = [];
 
   function getAudioContext() {
     audioContext ??= new AudioContext();
@@ -84,13 +74,22 @@ export function createAudioService() {
     await AudioManager.setAudioSessionActivity(false);
   }
 
+  function startWatchers() {
+    watcherCleanups.push(watchOutputState(audioContext, () => revokeAllClaims("interrupted")));
+    if (Platform.OS === "android") {
+      watcherCleanups.push(
+        watchAndroidOutputs(audioContext, () => revokeAllClaims("disconnected")),
+      );
+    }
+  }
+
   const { claimSession, revokeClaims } = createAudioSession({
     async applyState(state) {
-      clearInterval(outputCheckId);
+      watcherCleanups.splice(0).forEach((stopWatching) => stopWatching());
       if (state) {
         await activateSession(state.mode);
         await updateNotification(state.notificationTitle);
-        outputCheckId = watchOutput(audioContext, () => revokeAllClaims("interrupted"));
+        startWatchers();
       } else {
         await updateNotification(null);
         await deactivateSession();
@@ -107,7 +106,7 @@ export function createAudioService() {
   AudioManager.addSystemEventListener("interruption", ({ type }) => {
     if (type === "began") revokeAllClaims("interrupted");
   });
-  // Only iOS emits routeChange. On Android the library reopens the stream on the next output.
+  // Only iOS emits routeChange.
   AudioManager.addSystemEventListener("routeChange", ({ reason }) => {
     if (reason === "OldDeviceUnavailable") revokeAllClaims("disconnected");
   });

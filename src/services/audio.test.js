@@ -1,5 +1,7 @@
+import { Platform } from "react-native";
 import { AudioManager, PlaybackNotificationManager } from "react-native-audio-api";
 
+import { createFakeAudioContext as mockCreateAudioContext } from "@test/fakes/audio";
 import { createAudioService } from "./audio.js";
 
 const mockListeners = {};
@@ -7,15 +9,19 @@ const mockListeners = {};
 jest.mock("react-native-audio-api", () => {
   const addListener = (eventName, listener) => (mockListeners[eventName] = listener);
   return {
-    AudioContext: class {
-      state = "suspended";
-      resume = async () => void (this.state = "running");
-      suspend = async () => void (this.state = "suspended");
+    AudioContext: function AudioContext() {
+      const audioContext = Object.assign(mockCreateAudioContext(), {
+        state: "suspended",
+        resume: async () => void (audioContext.state = "running"),
+        suspend: async () => void (audioContext.state = "suspended"),
+      });
+      return audioContext;
     },
     AudioManager: {
       setAudioSessionOptions: jest.fn(),
       setAudioSessionActivity: jest.fn(),
       observeAudioInterruptions: jest.fn(),
+      getDevicesInfo: jest.fn(),
       addSystemEventListener: addListener,
     },
     PlaybackNotificationManager: {
@@ -34,8 +40,14 @@ async function claimSession(audio, options) {
   return { ...claim, onRevoked, isActive: await claim.ready };
 }
 
+function setOutputs(categories) {
+  const availableOutputs = categories.map((category) => ({ id: category, category }));
+  AudioManager.getDevicesInfo.mockResolvedValue({ availableOutputs });
+}
+
 beforeEach(() => {
   jest.resetAllMocks();
+  setOutputs([]);
   jest.useFakeTimers();
 });
 afterEach(() => jest.useRealTimers());
@@ -76,6 +88,29 @@ test.each([
   mockListeners[eventName](event);
 
   expect(claim.onRevoked.mock.calls).toEqual(expectedCalls);
+});
+
+describe("on Android with timers suspended", () => {
+  beforeEach(() => jest.replaceProperty(Platform, "OS", "android"));
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    [["Wired Headphones"], [], [["disconnected"]]],
+    [["Other (22)"], [], [["disconnected"]]],
+    [[], ["Bluetooth A2DP"], []],
+    [["Bluetooth SCO"], [], []],
+  ])("outputs that change from %j to %j revoke with %j", async (before, after, expectedCalls) => {
+    const audio = createAudioService();
+    const claim = await claimSession(audio, { notificationTitle: "Metronome" });
+    const [{ onLoopEnded }] = audio.getAudioContext().sources;
+
+    for (const categories of [before, after]) {
+      setOutputs(["Built-in Speaker", ...categories]);
+      await onLoopEnded();
+    }
+
+    expect(claim.onRevoked.mock.calls).toEqual(expectedCalls);
+  });
 });
 
 test("activates the session again after an interruption", async () => {
