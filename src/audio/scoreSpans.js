@@ -59,16 +59,21 @@ function buildLoopGapSpans(lastSpan, firstSpan) {
 
 /**
  * Returns the indexes into `barOrder` that one pass of `loop` plays: the first stretch of the
- * performance from its first bar to its last that stays within it. A loop that the performance
- * never plays in one stretch, such as a first and a second ending, is played as written.
+ * performance from its first bar to its last that stays within it. A repeat from its last bar is
+ * taken unless it returns to its first, which the next pass does. A loop that the performance never
+ * plays in one stretch, such as a first and a second ending, is played as written.
  */
 export function findLoopOrderIndexes(barOrder, { firstBarIndex, lastBarIndex }) {
   let stretch = [];
+  let completePass = null;
   for (const [orderIndex, barIndex] of barOrder.entries()) {
-    if (barIndex < firstBarIndex || barIndex > lastBarIndex) stretch = [];
+    const isInside = barIndex >= firstBarIndex && barIndex <= lastBarIndex;
+    if (completePass && (!isInside || barIndex === firstBarIndex)) break;
+    if (!isInside) stretch = [];
     else if (stretch.length > 0 || barIndex === firstBarIndex) stretch.push(orderIndex);
-    if (stretch.length > 0 && barIndex === lastBarIndex) return stretch;
+    if (stretch.length > 0 && barIndex === lastBarIndex) completePass = [...stretch];
   }
+  if (completePass) return completePass;
   const barCount = lastBarIndex - firstBarIndex + 1;
   return Array.from({ length: barCount }, (_, index) => barOrder.indexOf(firstBarIndex + index));
 }

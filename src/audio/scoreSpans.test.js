@@ -19,6 +19,14 @@ describe("a loop in |: 0 1 [1 2 :| [2 3 | 4", () => {
   });
 });
 
+test("a loop over |: 0 1 :||: 2 3 :| takes the repeat of its last section", () => {
+  const barOrder = [0, 1, 0, 1, 2, 3, 2, 3];
+
+  const orderIndexes = findLoopOrderIndexes(barOrder, { firstBarIndex: 0, lastBarIndex: 3 });
+
+  expect(orderIndexes.map((orderIndex) => barOrder[orderIndex])).toEqual(barOrder);
+});
+
 describe("a loop in a piece with a pickup", () => {
   const playback = buildPlayback({ bars: [{ offsetQuarters: 3 }, {}, { lengthQuarters: 3 }] });
 
