@@ -1,102 +1,42 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { createTapTempo } from "@/audio/tapTempo";
 import { Button } from "@/components/Button";
-import { BannerCard } from "@/components/Card";
 import { useContentPadding } from "@/components/Screen";
-import { useBeatPosition } from "@/hooks/useBeatPosition";
-import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
-import { radii, spacing } from "@/theme";
-import { BeatIndicator, BeatOutline } from "./BeatIndicator";
+import { spacing } from "@/theme";
 import { PresetChips } from "./PresetChips";
 import { ClickCard, MetreCard, SpeedTrainerCard } from "./SettingCards";
-import { TempoDial } from "./TempoDial";
-import { TempoStepButton } from "./TempoStepButton";
+import { TapTempoButton } from "./TapTempoButton";
+import { TempoCard } from "./TempoCard";
 
-const MIN_DIAL_SIZE = 190;
-const MAX_DIAL_SIZE = 400;
+const STACKED_DIAL_SIZE_RANGE = { min: 190, max: 400 };
+const SIDE_BY_SIDE_DIAL_SIZE_RANGE = { min: 140, max: 210 };
 
 /** On a phone in landscape, Start moves beside the dial. */
 const MIN_STACKED_HEIGHT = 500;
 
-/** Leaves room for Start above the tab bar on a short screen. */
-function getDialSize({ width, height }) {
-  return Math.round(Math.max(MIN_DIAL_SIZE, Math.min(MAX_DIAL_SIZE, width - 110, height * 0.31)));
-}
-
-function TapTempoButton({ onChange }) {
-  const [tapTempo] = useState(createTapTempo);
-  const isTapRecordedRef = useRef(false);
-
-  function recordTap() {
-    const bpm = tapTempo.recordTap(performance.now());
-    if (bpm !== null) onChange(bpm);
-  }
-
-  // A finger marks the beat as it lands. A screen reader's activation has no press-in.
-  function handlePressIn() {
-    isTapRecordedRef.current = true;
-    recordTap();
-  }
-
-  function handlePress() {
-    if (!isTapRecordedRef.current) recordTap();
-    isTapRecordedRef.current = false;
-  }
-
-  return (
-    <Button
-      variant="secondary"
-      label="Tap tempo"
-      onPressIn={handlePressIn}
-      onPress={handlePress}
-      style={styles.tapButton}
-    />
-  );
-}
+const clampSize = (size, { min, max }) => Math.round(Math.max(min, Math.min(max, size)));
 
 /** `metronome` is the result of useMetronome, which outlives this panel. */
 export function MetronomePanel({ metronome }) {
-  const { settings, updateSettings, previewBpm, transport, isPlaying, togglePlayback } = metronome;
+  const { settings, updateSettings, isPlaying, togglePlayback } = metronome;
   const contentPadding = useContentPadding();
-  const windowSize = useWindowDimensions();
-  const dialSize = getDialSize(windowSize);
-  const isSideBySide =
-    windowSize.height < MIN_STACKED_HEIGHT && windowSize.width > windowSize.height;
-  const isScreenVisible = useIsScreenVisible();
-  const position = useBeatPosition(transport, {
-    isEnabled: isPlaying && isScreenVisible,
-    visualDelayMs: settings.visualDelayMs,
-  });
-  const changeBpm = (bpm) => updateSettings({ bpm });
+  const { width, height } = useWindowDimensions();
+  const [panelHeight, setPanelHeight] = useState(0);
+  const isSideBySide = height < MIN_STACKED_HEIGHT && width > height;
+  // The dial and Start fit above the tab bar without scrolling.
+  const dialSize = isSideBySide
+    ? clampSize(panelHeight - contentPadding.paddingBottom, SIDE_BY_SIDE_DIAL_SIZE_RANGE)
+    : clampSize(Math.min(width - 110, height * 0.31), STACKED_DIAL_SIZE_RANGE);
 
   return (
-    <ScrollView contentContainerStyle={[styles.content, contentPadding]}>
+    <ScrollView
+      contentContainerStyle={[styles.content, contentPadding]}
+      onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
+    >
       <View style={[styles.content, isSideBySide && styles.sideBySide]}>
-        <BannerCard style={[styles.banner, isSideBySide && styles.sideBanner]}>
-          {settings.isMuted && <BeatOutline position={position} style={styles.outline} />}
-          <BeatIndicator
-            position={position}
-            beatCount={settings.beatsPerBar}
-            accentFirst={settings.accentFirst}
-            size={22}
-          />
-          <TempoDial
-            bpm={settings.bpm}
-            size={dialSize}
-            onPreview={previewBpm}
-            onChange={changeBpm}
-          />
-          <TempoStepButton
-            bpm={settings.bpm}
-            step={-1}
-            onChange={changeBpm}
-            style={styles.slower}
-          />
-          <TempoStepButton bpm={settings.bpm} step={1} onChange={changeBpm} style={styles.faster} />
-        </BannerCard>
+        <TempoCard metronome={metronome} dialSize={dialSize} isWide={isSideBySide} />
         <View style={[styles.actions, isSideBySide && styles.sideActions]}>
-          <TapTempoButton onChange={changeBpm} />
+          <TapTempoButton onChange={(bpm) => updateSettings({ bpm })} style={styles.tapButton} />
           <Button
             label={isPlaying ? "Stop" : "Start"}
             icon={isPlaying ? "stop" : "play"}
@@ -116,12 +56,7 @@ export function MetronomePanel({ metronome }) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   sideBySide: { flexDirection: "row" },
-  sideBanner: { flex: 1 },
   sideActions: { width: 200, flexDirection: "column-reverse", alignSelf: "flex-start" },
-  banner: { alignItems: "center", gap: spacing.md, paddingBottom: spacing.xs },
-  outline: { borderRadius: radii.banner },
-  slower: { position: "absolute", left: spacing.md, bottom: spacing.md },
-  faster: { position: "absolute", right: spacing.md, bottom: spacing.md },
   actions: { flexDirection: "row", gap: 10 },
   tapButton: { flexShrink: 1 },
   startButton: { minHeight: 62 },
