@@ -42,6 +42,21 @@ async function captureEngravedScore({ page, openApp, captureScreen }, viewport) 
   await captureScreen("practice-continue");
 }
 
+async function captureLongScore({ page, openApp, captureScreen }, viewport) {
+  await openApp("/practice/amazing-grace");
+  await clickButton(page, "Pickup");
+  await captureScreen("practice-pickup");
+
+  // Bar 10 is the last of page 1.
+  await openApp("/practice/jasmine-flower-concert");
+  await clickButton(page, "Bar 10");
+  await captureScreen("practice-page-break");
+  await page.setViewportSize({ width: viewport.height, height: viewport.width });
+  await clickButton(page, "Loop");
+  await captureScreen("practice-landscape-choosing-loop");
+  await page.setViewportSize(viewport);
+}
+
 async function captureOtherStates(device, stack) {
   const { page, context, openApp, captureScreen, setServerUnreachable } = device;
   // The library has no scan, so an engraved score is served without its notes.
@@ -70,5 +85,6 @@ async function captureOtherStates(device, stack) {
 export async function captureScreens({ stack, createDevice, viewport }) {
   const device = await createDevice();
   await captureEngravedScore(device, viewport);
+  await captureLongScore(device, viewport);
   await captureOtherStates(device, stack);
 }

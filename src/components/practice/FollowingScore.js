@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
-import { PageImage } from "@/components/scores/PageImage";
+import { formatPageLabel, PageImage } from "@/components/scores/PageImage";
 import { Text } from "@/components/Text";
 import { colors, spacing } from "@/theme";
 import { formatBar } from "./barLabels";
@@ -50,8 +50,14 @@ function ScorePages({
 }) {
   const { bars } = score.playback;
   const { width, height, pageRects, barRects } = layOutScore(score, viewport);
-  const viewportHeight = viewport.height;
-  const scrollProps = useScoreScroll({ bars, barRects, viewportHeight, position, startBarIndex });
+  const scrollProps = useScoreScroll({
+    bars,
+    barRects,
+    loop: markedRange,
+    viewportHeight: viewport.height,
+    position,
+    startBarIndex,
+  });
   const isMarked = (barIndex) =>
     barIndex >= markedRange?.firstBarIndex && barIndex <= markedRange.lastBarIndex;
 
@@ -62,7 +68,7 @@ function ScorePages({
           <PageImage
             key={pageIndex}
             uri={pageUris[pageIndex]}
-            label={`${score.title}, page ${pageIndex + 1} of ${pageRects.length}`}
+            label={formatPageLabel(score, pageIndex)}
             style={{ width, height: rect.height }}
           />
         ))}

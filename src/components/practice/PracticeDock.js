@@ -4,12 +4,49 @@ import { BeatIndicator, BeatOutline } from "@/components/metronome/BeatIndicator
 import { TempoStepButton } from "@/components/metronome/TempoStepButton";
 import { RaisedPressable } from "@/components/RaisedPressable";
 import { Text } from "@/components/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors, contentColumn, radii, spacing } from "@/theme";
 import { formatLoop } from "./barLabels";
 import { DockButton } from "./DockButton";
 
 /** Below this width the dock's buttons put their icons above their labels. */
 const MIN_INLINE_LABEL_WIDTH = 380;
+
+/** The loop prompt takes the tempo row's height, so the score does not move while bars are chosen. */
+const TRANSPORT_ROW_HEIGHT = 64;
+
+function LoopPrompt({ anchorBarIndex }) {
+  const message = `Tap the ${anchorBarIndex === null ? "first" : "last"} bar of the loop`;
+  useAnnouncement(message);
+  return (
+    <View style={[styles.transport, styles.prompt]}>
+      <Icon name="repeat" color={colors.accent.onTint} />
+      <Text
+        variant="bodyBold"
+        color={colors.accent.onTint}
+        maxFontSizeMultiplier={1.3}
+        style={styles.promptText}
+      >
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+function PlayButton({ isPlaying, onPress }) {
+  return (
+    <RaisedPressable
+      aria-label={isPlaying ? "Pause" : "Play"}
+      palette={colors.accent}
+      radius={radii.button}
+      onPress={onPress}
+      style={styles.playButton}
+      contentStyle={styles.playContent}
+    >
+      <Icon name={isPlaying ? "pause" : "play"} size={28} />
+    </RaisedPressable>
+  );
+}
 
 function TempoControl({ bpm, scoreBpm, onChange }) {
   const percent = Math.round((100 * bpm) / scoreBpm);
@@ -66,23 +103,18 @@ export function PracticeDock(props) {
           accentFirst={settings.accentFirst}
           size={14}
         />
-        <View style={styles.transport}>
-          <TempoControl
-            bpm={settings.bpm}
-            scoreBpm={score.tempoBpm}
-            onChange={(bpm) => updateSettings({ bpm })}
-          />
-          <RaisedPressable
-            aria-label={isPlaying ? "Pause" : "Play"}
-            palette={colors.accent}
-            radius={radii.button}
-            onPress={playback.togglePlayback}
-            style={styles.playButton}
-            contentStyle={styles.playContent}
-          >
-            <Icon name={isPlaying ? "pause" : "play"} size={28} />
-          </RaisedPressable>
-        </View>
+        {loopSelection ? (
+          <LoopPrompt anchorBarIndex={loopSelection.anchorBarIndex} />
+        ) : (
+          <View style={styles.transport}>
+            <TempoControl
+              bpm={settings.bpm}
+              scoreBpm={score.tempoBpm}
+              onChange={(bpm) => updateSettings({ bpm })}
+            />
+            <PlayButton isPlaying={isPlaying} onPress={playback.togglePlayback} />
+          </View>
+        )}
         <View style={styles.tools}>
           {bars && (
             <>
@@ -98,7 +130,7 @@ export function PracticeDock(props) {
                 label="Melody"
                 isActive={settings.isMelodyOn}
                 isStacked={isStacked}
-                onPress={playback.toggleMelody}
+                onPress={() => updateSettings({ isMelodyOn: !settings.isMelodyOn })}
               />
             </>
           )}
@@ -133,7 +165,19 @@ const styles = StyleSheet.create({
   },
   outline: { borderRadius: radii.sheet },
   controls: { ...contentColumn, gap: spacing.sm },
-  transport: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  transport: {
+    height: TRANSPORT_ROW_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
+  prompt: {
+    justifyContent: "center",
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.accent.tint,
+  },
+  promptText: { flexShrink: 1 },
   // Without a basis, Yoga sizes this row by its growing child and pushes Play off the screen.
   tempo: { flexGrow: 3, flexBasis: 180, flexDirection: "row", alignItems: "center" },
   readout: { flexGrow: 1, flexBasis: 84, alignItems: "center" },

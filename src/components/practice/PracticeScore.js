@@ -1,9 +1,7 @@
 import { StyleSheet } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { Card } from "@/components/Card";
-import { Notice } from "@/components/Notice";
 import { PageViewer } from "@/components/scores/PageViewer";
-import { spacing } from "@/theme";
 import { FollowingScore } from "./FollowingScore";
 
 // The card already lies within the safe area.
@@ -11,8 +9,7 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** The score's card: an engraved score follows the beat, and a scan has page turning. */
 export function PracticeScore({ score, pageUris, loop, playback, position }) {
-  const { loopSelection } = playback;
-  const anchorBarIndex = loopSelection?.anchorBarIndex ?? null;
+  const anchorBarIndex = playback.loopSelection?.anchorBarIndex ?? null;
   const anchorRange = { firstBarIndex: anchorBarIndex, lastBarIndex: anchorBarIndex };
 
   return (
@@ -31,18 +28,10 @@ export function PracticeScore({ score, pageUris, loop, playback, position }) {
           <PageViewer score={score} pageUris={pageUris} initialIndex={0} />
         </SafeAreaInsetsContext>
       )}
-      {loopSelection && (
-        <Notice
-          icon="repeat"
-          message={`Tap the ${anchorBarIndex === null ? "first" : "last"} bar of the loop`}
-          style={styles.notice}
-        />
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: "hidden" },
-  notice: { margin: spacing.sm },
 });

@@ -52,20 +52,23 @@ function findUpcomingBarIndex(bars, { barIndex, nextBarIndex }) {
 /**
  * Returns the scroll offset that shows the current line and the one that is read next, which is
  * `scrollOffset` when both are in view. When they cannot both fit, the next one takes over as the
- * bar ends.
+ * bar ends. A `loop` that fits is shown whole, so the score stays still while it repeats.
  */
-export function getFollowOffset({ bars, barRects, cursor, scrollOffset, viewportHeight }) {
+export function getFollowOffset({ bars, barRects, cursor, loop, scrollOffset, viewportHeight }) {
   const upcomingIndex = findUpcomingBarIndex(bars, cursor);
   const getExtent = (barIndexes) => ({
     top: Math.min(...barIndexes.map((index) => barRects[index].top)),
     bottom: Math.max(...barIndexes.map((index) => barRects[index].top + barRects[index].height)),
   });
 
-  let extent = getExtent([cursor.barIndex, upcomingIndex]);
-  if (extent.bottom - extent.top > viewportHeight) {
-    const isJumpDue = cursor.isEnding && upcomingIndex === cursor.nextBarIndex;
-    extent = getExtent([isJumpDue ? upcomingIndex : cursor.barIndex]);
-  }
+  const isJumpDue = cursor.isEnding && upcomingIndex === cursor.nextBarIndex;
+  const preferredExtents = [
+    loop && getExtent([loop.firstBarIndex, loop.lastBarIndex, cursor.barIndex]),
+    getExtent([cursor.barIndex, upcomingIndex]),
+  ];
+  const extent =
+    preferredExtents.find((item) => item && item.bottom - item.top <= viewportHeight) ??
+    getExtent([isJumpDue ? upcomingIndex : cursor.barIndex]);
   if (extent.top >= scrollOffset && extent.bottom <= scrollOffset + viewportHeight) {
     return scrollOffset;
   }

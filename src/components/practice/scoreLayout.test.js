@@ -7,10 +7,10 @@ const score = {
   playback: buildPlayback({ bars: Array(16).fill({}) }),
 };
 
-function getOffset(cursor, scrollOffset) {
+function getOffset(cursor, scrollOffset, loop) {
   const { barRects } = layOutScore(score, { width: 400, height: 350 });
   const { bars } = score.playback;
-  return getFollowOffset({ bars, barRects, cursor, scrollOffset, viewportHeight: 350 });
+  return getFollowOffset({ bars, barRects, cursor, loop, scrollOffset, viewportHeight: 350 });
 }
 
 test("does not scroll while the current and the next line are in view", () => {
@@ -26,6 +26,12 @@ test.each([
   ["jumps to a distant repeat as the bar ends", true, 80],
 ])("%s", (_name, isEnding, expectedOffset) => {
   expect(getOffset({ barIndex: 11, nextBarIndex: 0, isEnding }, 580)).toBe(expectedOffset);
+});
+
+test("does not scroll on the last line of a loop that is in view", () => {
+  const loop = { firstBarIndex: 2, lastBarIndex: 7 };
+
+  expect(getOffset({ barIndex: 6, nextBarIndex: 7 }, 180, loop)).toBe(180);
 });
 
 test("narrows the page until two lines fit a short viewport", () => {

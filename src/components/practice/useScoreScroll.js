@@ -4,14 +4,14 @@ import { scheduleOnRN } from "react-native-worklets";
 import { getFollowOffset, isBarEnding } from "./scoreLayout";
 
 /** Returns ScrollView props that keep the bar being played, or else the start bar, in view. */
-export function useScoreScroll({ bars, barRects, viewportHeight, position, startBarIndex }) {
+export function useScoreScroll({ bars, barRects, loop, viewportHeight, position, startBarIndex }) {
   const scrollViewRef = useRef(null);
   const scrollOffsetRef = useRef(0);
   const isReducedMotion = useReducedMotion();
 
   function followCursor(cursor, animated = !isReducedMotion) {
     const scrollOffset = scrollOffsetRef.current;
-    const y = getFollowOffset({ bars, barRects, cursor, scrollOffset, viewportHeight });
+    const y = getFollowOffset({ bars, barRects, cursor, loop, scrollOffset, viewportHeight });
     if (y !== scrollOffset) scrollViewRef.current?.scrollTo({ y, animated });
   }
 
