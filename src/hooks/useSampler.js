@@ -16,7 +16,7 @@ async function decodeSampler(audio) {
 }
 
 /** Decodes the samples once per audio service. A failure is not cached. */
-function loadSampler(audio) {
+export function loadSampler(audio) {
   if (!samplerPromises.has(audio)) {
     const samplerPromise = decodeSampler(audio);
     samplerPromise.catch(() => samplerPromises.delete(audio));

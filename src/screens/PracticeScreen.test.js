@@ -246,6 +246,16 @@ describe("an engraved score", () => {
 
     expect(countPlucks()).toBeGreaterThan(0);
   });
+
+  test("turns Melody off and says so when the samples fail to load", async () => {
+    const { services } = await openPractice();
+    services.audio.decodeAsset = () => Promise.reject(new Error("decoding failed"));
+
+    await pressControl("Melody", "switch");
+
+    expect(screen.getByText(/The guzheng sounds didn’t load/)).toBeOnTheScreen();
+    expect(screen.getByRole("switch", { name: "Melody" })).not.toBeChecked();
+  });
 });
 
 test("a scan has the metronome and page turning, and no control that needs notes", async () => {

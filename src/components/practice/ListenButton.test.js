@@ -44,6 +44,28 @@ test("says so when the samples fail to load", async () => {
   expect(screen.getByText(/The guzheng sounds didn’t load/)).toBeOnTheScreen();
 });
 
+test("loads no samples until it is pressed", async () => {
+  const services = await createFakeServices();
+  const decodeAsset = jest.spyOn(services.audio, "decodeAsset");
+
+  await renderScreen(() => <ListenButton score={engravedScore} />, { services });
+
+  expect(decodeAsset).not.toHaveBeenCalled();
+});
+
+test("stays silent when the samples arrive after another screen has opened", async () => {
+  const services = await createFakeServices();
+  const { decodeAsset } = services.audio;
+  services.audio.decodeAsset = () =>
+    new Promise((resolve) => setTimeout(() => resolve(decodeAsset()), 1000));
+  await startListening(services);
+
+  act(() => router.push("/other"));
+  await advanceTime(1000);
+
+  expect(services.audio.getAudioContext().sources).toEqual([]);
+});
+
 test("is absent for a scan", async () => {
   await renderScreen(() => <ListenButton score={createScore()} />);
 

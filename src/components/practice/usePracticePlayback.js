@@ -1,10 +1,8 @@
 import { useEffect, useState } from "react";
 import { createMetronome } from "@/audio/metronome";
 import { createScorePlayer } from "@/audio/scorePlayer";
-import { SAMPLER_FAILURE_MESSAGE } from "@/hooks/useListen";
-import { useSamplerStatus } from "@/hooks/useSampler";
+import { useSamplerRequest } from "@/hooks/useSamplerRequest";
 import { useServices } from "@/hooks/useServices";
-import { useToast } from "@/hooks/useToast";
 import { useTransport } from "@/hooks/useTransport";
 
 const isInLoop = (barIndex, loop) =>
@@ -17,9 +15,8 @@ const isInLoop = (barIndex, loop) =>
 export function usePracticePlayback({ score, settings, updateSettings }) {
   const { playback, title } = score;
   const { loop, isMelodyOn, visualDelayMs, ...clickSettings } = settings;
-  const { sampler, error: samplerError, retry: retrySampler } = useSamplerStatus();
   const { audio } = useServices();
-  const showToast = useToast();
+  const [sampler, setSampler] = useState(null);
   const [resumeOrderIndex, setResumeOrderIndex] = useState(0);
   const [loopSelection, setLoopSelection] = useState(null);
 
@@ -30,6 +27,11 @@ export function usePracticePlayback({ score, settings, updateSettings }) {
       if (reason === "ended") setResumeOrderIndex(0);
       else if (position) setResumeOrderIndex(position.orderIndex);
     },
+  });
+
+  useSamplerRequest(isMelodyOn, (loadedSampler) => {
+    setSampler(loadedSampler);
+    if (!loadedSampler) updateSettings({ isMelodyOn: false });
   });
 
   // Stops the Play tab's metronome, which the dock could not otherwise silence.
@@ -87,15 +89,6 @@ export function usePracticePlayback({ score, settings, updateSettings }) {
     }
   }
 
-  function toggleMelody() {
-    if (samplerError && !isMelodyOn) {
-      showToast(SAMPLER_FAILURE_MESSAGE, "error");
-      retrySampler();
-    } else {
-      updateSettings({ isMelodyOn: !isMelodyOn });
-    }
-  }
-
   /** The trainer steps between passes, so with no loop it loops the whole piece. */
   function updateSpeedTrainer({ speedTrainer }) {
     updateSettings({ speedTrainer });
@@ -112,7 +105,6 @@ export function usePracticePlayback({ score, settings, updateSettings }) {
     togglePlayback: () => (isPlaying ? transport.stopPlayback() : startAt(resumeOrderIndex, loop)),
     pressBar,
     toggleLoop,
-    toggleMelody,
     updateSpeedTrainer,
   };
 }
