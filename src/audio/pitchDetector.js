@@ -47,11 +47,13 @@ export function createPitchDetector({ sampleRate }) {
     }
     const elapsedSec = frameBuffer.getSecondsSinceOnset();
     const spectrum = computeSpectrum(frame);
-    const peaks = addNovelty(findPeaks(spectrum), note.background, elapsedSec);
+    const { resolutionHz } = spectrum;
+    const { background } = note;
+    const peaks = addNovelty(findPeaks(spectrum), { background, elapsedSec, resolutionHz });
     const partials = selectHarmonicSeries(peaks, note.tracker.getHistory());
     if (!isTonal(partials) || !hasStrongPeaks(frame, peaks)) return null;
 
-    return note.tracker.confirmReading(fitFundamental(partials, spectrum.resolutionHz), elapsedSec);
+    return note.tracker.confirmReading(fitFundamental(partials, resolutionHz), elapsedSec);
   }
 
   function detectPitch(samples) {

@@ -139,6 +139,22 @@ test.each([1, 7, 10, 15])("stays on string index %i when it is plucked again sof
   expect(getLargestErrorCents(dropNulls(readingsHz), frequencyHz)).toBeLessThan(10);
 });
 
+test.each([740, 988, 1175])("reads %i Hz when beating widens its partials", (frequencyHz) => {
+  const modes = [1, 2].flatMap((number) =>
+    [
+      [-12, -26],
+      [0, -20],
+      [12, -26],
+    ].map(([offsetHz, levelDb]) => ({
+      samples: createTone({ frequencyHz: number * frequencyHz + offsetHz, levelDb, decaySec: 0.5 }),
+    })),
+  );
+
+  const readingsHz = detectPitches(mixSignals(modes), { fromSec: 0.25 });
+
+  expect(getLargestErrorCents(readingsHz, frequencyHz)).toBeLessThan(3);
+});
+
 test("follows a string while its pin is turned", () => {
   const sweep = new Float32Array(SAMPLE_RATE).map((_, index) => {
     const timeSec = index / SAMPLE_RATE;
@@ -190,6 +206,15 @@ test("gives no reading for pitched clicks", () => {
   }));
 
   expect(dropNulls(detectPitches(mixSignals(clicks)))).toEqual([]);
+});
+
+test("gives no reading for a click in the last samples of a block", () => {
+  const faintTone = createTone({ frequencyHz: 880, levelDb: -80 });
+  faintTone.fill(0.9, -40, -20);
+
+  const detector = createPitchDetector({ sampleRate: SAMPLE_RATE });
+
+  expect(detector.detectPitch(faintTone.subarray(100))).toBeNull();
 });
 
 test("is unaffected by a DC offset, an empty block and an earlier NaN", () => {

@@ -1,5 +1,5 @@
 const TARGET_SAMPLE_RATE = 8000;
-const TAPS_PER_OUTPUT = 6;
+const TAPS_PER_OUTPUT = 4;
 // The cutoff as a fraction of the output sample rate.
 const CUTOFF_RATIO = 0.44;
 const DC_BLOCKER_CUTOFF_HZ = 25;

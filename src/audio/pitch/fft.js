@@ -77,8 +77,8 @@ export function createRealFft(size) {
   const realParts = new Float64Array(halfSize);
   const imaginaryParts = new Float64Array(halfSize);
 
-  /** Returns the squared magnitudes of the first `binCount` bins, leaving bin 0 at zero. */
-  function computePowers(samples, binCount) {
+  /** Returns the squared magnitudes of the first `size / 2` bins, leaving bin 0 at zero. */
+  function computePowers(samples) {
     for (let index = 0; index < halfSize; index += 1) {
       const sourceIndex = 2 * reversedIndexes[index];
       realParts[index] = samples[sourceIndex];
@@ -86,19 +86,29 @@ export function createRealFft(size) {
     }
     transformComplex(realParts, imaginaryParts, cosines, sines);
 
-    const powers = new Float64Array(binCount);
-    for (let bin = 1; bin < binCount; bin += 1) {
+    // A bin and its mirror image are the sum and the difference of the same two terms.
+    const powers = new Float64Array(halfSize);
+    for (let bin = 1; bin <= halfSize / 2; bin += 1) {
+      const mirrorBin = halfSize - bin;
       const real = realParts[bin];
       const imaginary = imaginaryParts[bin];
-      const mirrorReal = realParts[halfSize - bin];
-      const mirrorImaginary = imaginaryParts[halfSize - bin];
+      const mirrorReal = realParts[mirrorBin];
+      const mirrorImaginary = imaginaryParts[mirrorBin];
+      const evenReal = real + mirrorReal;
+      const evenImaginary = imaginary - mirrorImaginary;
       const oddReal = imaginary + mirrorImaginary;
       const oddImaginary = mirrorReal - real;
       const cosine = cosines[bin];
       const sine = sines[bin];
-      const binReal = real + mirrorReal + oddReal * cosine - oddImaginary * sine;
-      const binImaginary = imaginary - mirrorImaginary + oddReal * sine + oddImaginary * cosine;
-      powers[bin] = (binReal * binReal + binImaginary * binImaginary) / 4;
+      const rotatedReal = oddReal * cosine - oddImaginary * sine;
+      const rotatedImaginary = oddReal * sine + oddImaginary * cosine;
+      const sumReal = evenReal + rotatedReal;
+      const sumImaginary = evenImaginary + rotatedImaginary;
+      const differenceReal = evenReal - rotatedReal;
+      const differenceImaginary = evenImaginary - rotatedImaginary;
+      powers[bin] = (sumReal * sumReal + sumImaginary * sumImaginary) / 4;
+      powers[mirrorBin] =
+        (differenceReal * differenceReal + differenceImaginary * differenceImaginary) / 4;
     }
     return powers;
   }

@@ -13,7 +13,7 @@ function computeDftPower(samples, bin) {
 test("matches the direct Fourier transform", () => {
   const signals = fc.array(fc.integer({ min: -99, max: 99 }), { minLength: SIZE, maxLength: SIZE });
   const property = fc.property(signals, (samples) => {
-    const powers = createRealFft(SIZE).computePowers(samples, SIZE / 2);
+    const powers = createRealFft(SIZE).computePowers(samples);
     for (let bin = 1; bin < SIZE / 2; bin += 1) {
       expect(powers[bin]).toBeCloseTo(computeDftPower(samples, bin), 4);
     }

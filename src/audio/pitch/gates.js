@@ -28,7 +28,9 @@ export function isSustained(frame, sampleRate) {
 export function hasStrongPeaks(frame, peaks) {
   const peakPower = peaks.reduce((sum, { amplitude }) => sum + amplitude ** 2 / 2, 0);
   const centre = frame.subarray(0.4 * frame.length, 0.6 * frame.length);
-  return 10 * Math.log10(peakPower) - measureLevelDb(centre) >= MIN_PEAK_SHARE_DB;
+  // A click in the frame's last samples passes the level gate, even when the rest is silent.
+  const referenceDb = Math.max(MIN_LEVEL_DBFS, measureLevelDb(centre));
+  return 10 * Math.log10(peakPower) - referenceDb >= MIN_PEAK_SHARE_DB;
 }
 
 /** Returns true when `partials` together stand out more than chance peaks of noise do. */

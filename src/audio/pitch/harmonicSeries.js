@@ -9,12 +9,12 @@ const MAX_PARTIAL = 16;
 // About 25 cents.
 const MATCH_TOLERANCE_RATIO = 0.015;
 // Below 1, so that many weak partials can outweigh one strong partial.
-const SALIENCE_EXPONENT = 0.6;
+const SALIENCE_EXPONENT = 0.5;
 // A partial counts as fully present at this fraction of the strongest peak's salience.
 const FULL_PRESENCE_RATIO = 0.25;
 const MAX_EXPECTED_PARTIAL = 8;
 // The soundboard and a phone's microphone both attenuate partials below this frequency.
-const WEAK_PARTIAL_HZ = 180;
+const WEAK_PARTIAL_HZ = 250;
 const WEAK_PARTIAL_EXPECTATION = 0.3;
 const SAME_NOTE_CENTS = 60;
 const REPEATED_NOTE_MARGIN = 1.2;

@@ -28,7 +28,9 @@ export function createSpectrumAnalyser(sampleRate) {
     }
     paddedFrame.fill(0, length);
     return {
-      powers: fft.computePowers(paddedFrame, Math.floor(MAX_FREQUENCY_RATIO * FFT_SIZE)),
+      powers: fft
+        .computePowers(paddedFrame)
+        .subarray(0, Math.floor(MAX_FREQUENCY_RATIO * FFT_SIZE)),
       binHz: sampleRate / FFT_SIZE,
       resolutionHz: sampleRate / length,
     };
