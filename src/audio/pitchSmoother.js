@@ -7,6 +7,8 @@ const MIN_READING_COUNT = 3;
 // A larger step is another note, and restarts the smoothing instead of sweeping the needle to it.
 const MAX_STEP_CENTS = 40;
 const SMOOTHING_FACTOR = 0.35;
+// A gap in the input, or a pin that is turning, spreads recent readings further than this.
+const MAX_STEADY_SPREAD_CENTS = 4;
 // Bridges the gap while a repeated pluck is analysed.
 const HOLD_SEC = 0.45;
 
@@ -15,9 +17,9 @@ function getMedian(values) {
 }
 
 /**
- * Steadies the detector's output for display. `processBlock` returns `{ frequencyHz, isHeld }` for
- * about every 40 ms of input, and null in between. `frequencyHz` is null in silence, and `isHeld`
- * is true when the input gave no new value.
+ * Smooths the detector's output for display. `processBlock` returns `{ frequencyHz, isSteady }` for
+ * about every 40 ms of input, and null in between. `frequencyHz` is null in silence. `isSteady` is
+ * true when the latest readings agree, and false while an earlier value is held.
  */
 export function createPitchSmoother() {
   let input = null;
@@ -35,13 +37,14 @@ export function createPitchSmoother() {
     if (recentHz.length < MIN_READING_COUNT) {
       heldSec += elapsedSec;
       if (heldSec > HOLD_SEC) smoothedHz = null;
-      return { frequencyHz: smoothedHz, isHeld: true };
+      return { frequencyHz: smoothedHz, isSteady: false };
     }
     heldSec = 0;
     const medianHz = getMedian(recentHz);
     const isSameNote = smoothedHz !== null && isNear(smoothedHz);
     smoothedHz = isSameNote ? smoothedHz + SMOOTHING_FACTOR * (medianHz - smoothedHz) : medianHz;
-    return { frequencyHz: smoothedHz, isHeld: false };
+    const spreadCents = getCents(Math.max(...recentHz), Math.min(...recentHz));
+    return { frequencyHz: smoothedHz, isSteady: spreadCents <= MAX_STEADY_SPREAD_CENTS };
   }
 
   /** Takes consecutive blocks. The sample rate may change, as it does with the input route. */

@@ -51,6 +51,23 @@ test("holds a reading across a short gap, and drops it in silence", () => {
   expect(readingsHz.at(-1)).toBeNull();
 });
 
+test("is not steady while dropped blocks make a sharp tone read in tune", () => {
+  const tone = createTone({ frequencyHz: 442, durationSec: 2 });
+  const smoother = createPitchSmoother();
+  const updates = [];
+  for (let blockIndex = 0; blockIndex < 40; blockIndex += 1) {
+    const block = tone.subarray(2048 * blockIndex, 2048 * (blockIndex + 1));
+    if (blockIndex % 4 !== 3) updates.push(smoother.processBlock(block, SAMPLE_RATE));
+  }
+
+  const shiftedUpdates = updates.filter(
+    ({ frequencyHz }) => getCents(frequencyHz ?? Infinity, 440) < 5,
+  );
+
+  expect(shiftedUpdates.length).toBeGreaterThan(0);
+  expect(shiftedUpdates.filter(({ isSteady }) => isSteady)).toEqual([]);
+});
+
 test("reads correctly after the input's sample rate changes", () => {
   const smoother = createPitchSmoother();
   smoothPitches(createTone({ frequencyHz: 440 }), { smoother });

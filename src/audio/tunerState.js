@@ -11,7 +11,12 @@ const TICK_REMOVAL_CENTS = 10;
 const STEADY_UPDATE_COUNT = 6;
 
 /** `tunedHzByIndex` holds the target at which each string was in tune, so a new target voids it. */
-export const INITIAL_TUNER_STATE = { frequencyHz: null, streak: null, tunedHzByIndex: {} };
+export const INITIAL_TUNER_STATE = {
+  frequencyHz: null,
+  lastIndex: null,
+  streak: null,
+  tunedHzByIndex: {},
+};
 
 function classifyCents(cents) {
   const distance = Math.abs(Math.round(cents));
@@ -33,11 +38,13 @@ export function compareWithTarget(frequencyHz, { targetsHz, pickedIndex }) {
 }
 
 /** Returns the state after an update from the pitch smoother. */
-export function applyPitchUpdate(state, { frequencyHz, isHeld }, targets) {
-  if (isHeld) {
-    return frequencyHz === state.frequencyHz ? state : { ...state, frequencyHz };
+export function applyPitchUpdate(state, { frequencyHz, isSteady }, targets) {
+  if (frequencyHz === null) {
+    return state.frequencyHz === null ? state : { ...state, frequencyHz, streak: null };
   }
   const { stringIndex, cents, verdict } = compareWithTarget(frequencyHz, targets);
+  if (!isSteady) return { ...state, frequencyHz, lastIndex: stringIndex, streak: null };
+
   const isInTune = verdict === "inTune";
   const isSameStreak =
     state.streak?.stringIndex === stringIndex && state.streak.isInTune === isInTune;
@@ -54,5 +61,5 @@ export function applyPitchUpdate(state, { frequencyHz, isHeld }, targets) {
     tunedHz === currentHz
       ? state.tunedHzByIndex
       : { ...state.tunedHzByIndex, [stringIndex]: tunedHz };
-  return { frequencyHz, streak, tunedHzByIndex };
+  return { frequencyHz, lastIndex: stringIndex, streak, tunedHzByIndex };
 }

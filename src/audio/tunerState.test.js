@@ -9,9 +9,9 @@ const PICKED = { ...AUTO, pickedIndex: A4_INDEX };
 
 const offsetA4 = (cents) => 440 * 2 ** (cents / 1200);
 
-function applyCents(centsValues, { targets = AUTO, isHeld = false } = {}) {
+function applyCents(centsValues, { targets = AUTO, isSteady = true } = {}) {
   return centsValues.reduce(
-    (state, cents) => applyPitchUpdate(state, { frequencyHz: offsetA4(cents), isHeld }, targets),
+    (state, cents) => applyPitchUpdate(state, { frequencyHz: offsetA4(cents), isSteady }, targets),
     INITIAL_TUNER_STATE,
   );
 }
@@ -55,8 +55,19 @@ test("does not tick a string that is turned through its pitch", () => {
   expect(applyCents([-12, -8, -4, 0, 4, 8, 12, 16]).tunedHzByIndex).toEqual({});
 });
 
-test("does not tick from held readings", () => {
-  expect(applyCents(Array(20).fill(0), { isHeld: true }).tunedHzByIndex).toEqual({});
+test("does not tick from unsteady readings", () => {
+  expect(applyCents(Array(20).fill(0), { isSteady: false }).tunedHzByIndex).toEqual({});
+});
+
+test("does not add up brief readings across silences", () => {
+  const updates = [...Array(3).fill(440), null, ...Array(3).fill(440)];
+
+  const state = updates.reduce(
+    (current, frequencyHz) => applyPitchUpdate(current, { frequencyHz, isSteady: true }, AUTO),
+    INITIAL_TUNER_STATE,
+  );
+
+  expect(state.tunedHzByIndex).toEqual({});
 });
 
 test.each([

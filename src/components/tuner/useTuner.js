@@ -49,7 +49,7 @@ export function useTuner() {
     microphone.status === "listening" && soundingIndex === null && state.frequencyHz !== null;
   const reading = hasReading ? compareWithTarget(state.frequencyHz, targets) : null;
   const activeIndex = soundingIndex ?? pickedIndex ?? reading?.stringIndex ?? null;
-  const referenceIndex = activeIndex ?? state.streak?.stringIndex ?? A4_STRING_INDEX;
+  const referenceIndex = activeIndex ?? state.lastIndex ?? A4_STRING_INDEX;
 
   function playReference(stringIndex) {
     const midi = midiNotes[stringIndex] + getCents(a4Hz, DEFAULT_A4_HZ) / 100;
