@@ -6,9 +6,10 @@ import { fileURLToPath } from "node:url";
 
 import { convertMidiToHz, getNoteName } from "../src/audio/tunings.js";
 import { extendTail } from "./samples/extendTail.js";
-import { RECORDINGS, REGISTERS, SAMPLES } from "./samples/recordings.js";
+import { RECORDINGS, REGISTERS, SAMPLES, UNSHIPPED_SAMPLES } from "./samples/recordings.js";
 
-const OUTPUT_DIRECTORY = fileURLToPath(new URL("../assets/samples/", import.meta.url));
+const ASSET_DIRECTORY = fileURLToPath(new URL("../assets/samples/", import.meta.url));
+const BENCH_DIRECTORY = fileURLToPath(new URL("../bench/tuner/", import.meta.url));
 const SAMPLE_RATE = 32000;
 const RAW_FORMAT = ["-t", "f32", "-c", "1", "-r", SAMPLE_RATE];
 const MIN_HIGH_PASS_HZ = 60;
@@ -55,7 +56,7 @@ function normaliseLoudness(samples) {
   return samples.map((value) => (value * TARGET_RMS) / rms);
 }
 
-function prepareSample(recordingsDirectory, { midi, recordingName }) {
+function prepareSample(recordingsDirectory, { midi, recordingName }, outputDirectory) {
   const recording = RECORDINGS[recordingName];
   const { t60Sec, durationSec } = REGISTERS.find(({ maxMidi }) => midi <= maxMidi);
   const fundamentalHz = convertMidiToHz(midi);
@@ -72,7 +73,7 @@ function prepareSample(recordingsDirectory, { midi, recordingName }) {
     }),
   );
 
-  const outputPath = path.join(OUTPUT_DIRECTORY, `${getNoteName(midi)}.wav`);
+  const outputPath = path.join(outputDirectory, `${getNoteName(midi)}.wav`);
   runSox(
     [...RAW_FORMAT, "-", "-b", 16, outputPath, "fade", "h", FADE_IN_SEC, durationSec, FADE_OUT_SEC],
     new Uint8Array(samples.buffer),
@@ -85,4 +86,5 @@ if (!recordingsDirectory) {
   console.error("Usage: node scripts/prepareSamples.js RECORDINGS_DIRECTORY");
   process.exit(2);
 }
-SAMPLES.forEach((sample) => prepareSample(recordingsDirectory, sample));
+SAMPLES.forEach((sample) => prepareSample(recordingsDirectory, sample, ASSET_DIRECTORY));
+UNSHIPPED_SAMPLES.forEach((sample) => prepareSample(recordingsDirectory, sample, BENCH_DIRECTORY));

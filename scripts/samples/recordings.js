@@ -3,6 +3,7 @@
 // offsets a recording that both the pitch detector and autocorrelation read away from `measuredHz`.
 export const RECORDINGS = {
   D2: { measuredHz: 72.71, trimCents: -3, cleanDurationSec: 2.7, notchesHz: [173, 259] },
+  F2: { measuredHz: 86.65, cleanDurationSec: 2.6 },
   G2: { measuredHz: 97.88, cleanDurationSec: 2.6 },
   A2: { measuredHz: 110.08, cleanDurationSec: 1.8 },
   C3: { measuredHz: 130.21, trimCents: -3, cleanDurationSec: 1.6 },
@@ -18,8 +19,7 @@ export const RECORDINGS = {
   D5: { measuredHz: 587.16, cleanDurationSec: 1.4 },
 };
 
-// The three samples above D5 have no recording of their own. The F2 recording is left out: it has
-// a knock, and its partials disagree about the pitch by 40 cents.
+// The three samples above D5 have no recording of their own.
 export const SAMPLES = [
   { midi: 38, recordingName: "D2" },
   { midi: 43, recordingName: "G2" },
@@ -39,6 +39,10 @@ export const SAMPLES = [
   { midi: 83, recordingName: "D5" },
   { midi: 86, recordingName: "D5" },
 ];
+
+// The app does not play the F2 recording: it has a knock, and its partials disagree about the pitch
+// by 40 cents. The tuner's benchmark reads it, because users' strings have such faults too.
+export const UNSHIPPED_SAMPLES = [{ midi: 41, recordingName: "F2" }];
 
 // `t60Sec` is the median time in which recorded plucks of the register decay by 60 dB.
 export const REGISTERS = [

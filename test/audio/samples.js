@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 
 import { OfflineAudioContext } from "node-web-audio-api";
 
-import { RECORDINGS, SAMPLES } from "../../scripts/samples/recordings.js";
+import { RECORDINGS, SAMPLES, UNSHIPPED_SAMPLES } from "../../scripts/samples/recordings.js";
 import { createPitchDetector } from "../../src/audio/pitchDetector.js";
 import { createSampler } from "../../src/audio/sampler.js";
 import { convertMidiToHz, getNoteName } from "../../src/audio/tunings.js";
@@ -11,20 +11,25 @@ import { renderAudio } from "./renderAudio.js";
 import { collectReadings, measurePeak, SAMPLE_RATE } from "./signals.js";
 
 /**
- * The bundled samples. `filePath` is relative to the repository root. `referenceHz` is the pitch by
+ * `filePath` is relative to the repository root. `referenceHz` is the pitch by
  * the recording's original measurement, which is independent of the pitch detector.
  */
-export const SAMPLE_FILES = SAMPLES.map(({ midi, recordingName }) => ({
-  midi,
-  referenceHz: convertMidiToHz(midi + (RECORDINGS[recordingName].trimCents ?? 0) / 100),
-  filePath: path.join("assets", "samples", `${getNoteName(midi)}.wav`),
-}));
+function listSampleFiles(samples, directory) {
+  return samples.map(({ midi, recordingName }) => ({
+    midi,
+    referenceHz: convertMidiToHz(midi + (RECORDINGS[recordingName].trimCents ?? 0) / 100),
+    filePath: path.join(directory, `${getNoteName(midi)}.wav`),
+  }));
+}
 
-/** Decodes the bundled samples at SAMPLE_RATE, as `[{ midi, referenceHz, buffer }]`. */
-export function loadSamples() {
+export const SAMPLE_FILES = listSampleFiles(SAMPLES, "assets/samples");
+export const UNSHIPPED_SAMPLE_FILES = listSampleFiles(UNSHIPPED_SAMPLES, "bench/tuner");
+
+/** Decodes `sampleFiles` at SAMPLE_RATE, as `[{ midi, referenceHz, buffer }]`. */
+export function loadSamples(sampleFiles = SAMPLE_FILES) {
   const audioContext = new OfflineAudioContext(1, 1, SAMPLE_RATE);
   return Promise.all(
-    SAMPLE_FILES.map(async ({ filePath, ...sample }) => {
+    sampleFiles.map(async ({ filePath, ...sample }) => {
       const bytes = Uint8Array.from(await readFile(filePath));
       return { ...sample, buffer: await audioContext.decodeAudioData(bytes.buffer) };
     }),
