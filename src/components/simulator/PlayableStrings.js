@@ -9,11 +9,14 @@ import { useKeepAwake } from "@/hooks/useKeepAwake";
 import { useServices } from "@/hooks/useServices";
 import { StringOverlay } from "./StringOverlay";
 
-/** The pan activates at once to keep the touches from other gestures; only its raw touches are used. */
+/**
+ * Uses only the pan's raw touches, which arrive whether or not it activates. Give it no activation
+ * criteria: on iOS they make each new finger raise the recognizer's minimum touch count to 20, even
+ * while another finger is pressing a string.
+ */
 function createStringGesture(player) {
   return Gesture.Pan()
     .withTestId("strings")
-    .minDistance(0)
     .runOnJS(true)
     .onTouchesDown(({ changedTouches }) => changedTouches.forEach(player.startTouch))
     .onTouchesMove(({ allTouches }) => allTouches.forEach(player.moveTouch))
