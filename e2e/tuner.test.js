@@ -94,6 +94,23 @@ test("the microphone is released on leaving the tab", async (t) => {
   assert.equal(await page.evaluate(() => globalThis.microphoneStreams.length), 1);
 });
 
+test("the metronome plays on under the simulator, and yields to the tuner", async (t) => {
+  const { page } = await openTuner(t, ["microphone"]);
+  const selectTool = (name) => page.getByRole("tab", { name }).click();
+  const stopButton = page.getByRole("button", { name: "Stop metronome" });
+  await page.getByRole("heading", { name: "A4" }).waitFor();
+
+  await selectTool("Metronome");
+  await page.getByRole("button", { name: "Start" }).click();
+  await selectTool("Simulator");
+  await page.getByRole("button", { name: "String 11, D4" }).click();
+  assert.ok(await stopButton.isVisible());
+
+  await selectTool("Tuner");
+  await page.getByRole("heading", { name: "A4" }).waitFor();
+  assert.equal(await stopButton.count(), 0);
+});
+
 test("check 4: a denied microphone shows the explanation and Open settings", async (t) => {
   const { page } = await openTuner(t, []);
 
