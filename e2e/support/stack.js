@@ -3,9 +3,9 @@ import { createServer } from "node:http";
 import path from "node:path";
 import serveFiles from "serve-handler";
 import { ROOT_DIRECTORY } from "../../scripts/environment.js";
-import { prepareDatabase } from "../../server/dev/prepareDatabase.js";
 import { startDevServer } from "../../server/dev/startDevServer.js";
-import { createTestDatabase, getTemplateName } from "../../server/test/support/testDatabase.js";
+import { getContentTemplate } from "../../server/test/support/contentTemplate.js";
+import { createTestDatabase } from "../../server/test/support/testDatabase.js";
 import { launchBrowser } from "./browser.js";
 
 const PREVIEW_OPTIONS = {
@@ -30,10 +30,7 @@ async function findFreePort() {
  * The result has everything from `startDevServer`, plus `browser`, `previewOrigin` and `stopStack`.
  */
 export async function startStack({ browserArguments, ...serverOptions } = {}) {
-  const { databaseUrl, dropDatabase } = await createTestDatabase({
-    templateName: getTemplateName("yanzhu_content_template"),
-    prepareTemplate: (templateUrl) => prepareDatabase(templateUrl, { logProgress: () => {} }),
-  });
+  const { databaseUrl, dropDatabase } = await createTestDatabase(getContentTemplate());
   const previewServer = createServer((request, response) =>
     serveFiles(request, response, PREVIEW_OPTIONS),
   );

@@ -1,4 +1,4 @@
-import { parseAbc } from "../notation/index.js";
+import { NotationError, parseAbc } from "../notation/index.js";
 
 export const EXCERPT_KEY = "D";
 export const EXCERPT_TEMPO_BPM = 72;
@@ -6,5 +6,7 @@ export const EXCERPT_TEMPO_BPM = 72;
 /** Parses ABC notes in 4/4 whose unit is a quarter note. Returns a score or throws a NotationError. */
 export function parseExcerpt(notes) {
   const header = `X:1\nM:4/4\nL:1/4\nQ:1/4=${EXCERPT_TEMPO_BPM}\nK:${EXCERPT_KEY}\n`;
-  return parseAbc(header + notes).score;
+  const { score, notices } = parseAbc(header + notes);
+  if (notices.length > 0) throw new NotationError(notices);
+  return score;
 }

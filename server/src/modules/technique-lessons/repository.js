@@ -15,6 +15,14 @@ export async function listLessons(client, { limit, after }) {
   }));
 }
 
+/** Returns a text that changes whenever a lesson is saved or deleted. */
+export async function getLessonsVersion(client) {
+  const { rows } = await client.query(
+    "SELECT md5(string_agg(id || updated_at, ',' ORDER BY id)) AS version FROM technique_lessons",
+  );
+  return rows[0].version;
+}
+
 export async function findLessonInputHash(client, id) {
   const { rows } = await client.query("SELECT input_hash FROM technique_lessons WHERE id = $1", [
     id,
