@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { ScorePracticeRow } from "@/components/history/ScorePracticeRow";
@@ -59,7 +58,7 @@ export function HistoryScreen() {
   const selectedTotals = scores.find((totals) => getTotalsKey(totals) === selectedKey);
   return (
     <Screen header={header} isScrollable={false}>
-      <FlashList
+      <FlatList
         data={scores}
         keyExtractor={getTotalsKey}
         renderItem={({ item }) => (
