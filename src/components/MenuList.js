@@ -4,6 +4,7 @@ import { colors, PRESSED_OPACITY, spacing } from "@/theme";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
+import { RowLabel } from "./RowLabel";
 import { Text } from "./Text";
 
 /** A card whose children are separated by lines. */
@@ -28,14 +29,7 @@ export function MenuRow({ icon, tone, label, description, value, onPress }) {
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.text}>
-        <Text variant="bodyBold">{label}</Text>
-        {description && (
-          <Text variant="caption" color={colors.textSecondary}>
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabel label={label} description={description} />
       {Boolean(value) && (
         <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
           {value}
@@ -57,5 +51,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   pressed: { opacity: PRESSED_OPACITY },
-  text: { flex: 1 },
 });

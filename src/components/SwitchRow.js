@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 import { colors, MIN_TOUCH_SIZE, PRESSED_OPACITY, radii, spacing, springs } from "@/theme";
-import { Text } from "./Text";
+import { RowLabel } from "./RowLabel";
 
 const THUMB_TRAVEL = 22;
 
@@ -19,14 +19,7 @@ export function SwitchRow({ label, description, value, onChange }) {
       onPress={() => onChange(!value)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <View style={styles.text}>
-        <Text variant="bodyBold">{label}</Text>
-        {description && (
-          <Text variant="caption" color={colors.textSecondary}>
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabel label={label} description={description} />
       <View style={[styles.track, value && styles.trackOn]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
@@ -37,7 +30,6 @@ export function SwitchRow({ label, description, value, onChange }) {
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: spacing.md },
   pressed: { opacity: PRESSED_OPACITY },
-  text: { flex: 1 },
   track: { width: 52, padding: 3, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
   trackOn: { backgroundColor: colors.primary.fill },
   thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.surface },

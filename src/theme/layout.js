@@ -11,7 +11,7 @@ export const radii = {
 };
 
 export const MIN_TOUCH_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 640;
+const MAX_CONTENT_WIDTH = 640;
 
 /** Centres content and limits its width on tablets. */
 export const contentColumn = { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" };

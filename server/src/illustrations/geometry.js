@@ -1,6 +1,6 @@
 // Points are [x, y] with y down. A joint is [x, y, radius]. Angles are degrees, clockwise from +x.
 
-export function toRadians(angle) {
+function toRadians(angle) {
   return (angle * Math.PI) / 180;
 }
 
@@ -16,7 +16,7 @@ export function getAngle(start, end) {
   return (Math.atan2(end[1] - start[1], end[0] - start[0]) * 180) / Math.PI;
 }
 
-export function getDistance(start, end) {
+function getDistance(start, end) {
   return Math.hypot(end[0] - start[0], end[1] - start[1]);
 }
 
@@ -35,7 +35,7 @@ export function formatPoint([x, y]) {
 }
 
 /** Returns path data for the convex hull of two joints. */
-export function getCapsulePath(start, end) {
+function getCapsulePath(start, end) {
   const angle = getAngle(start, end);
   const taper = (start[2] - end[2]) / getDistance(start, end);
   const spread = (Math.acos(Math.max(-1, Math.min(1, taper))) * 180) / Math.PI;

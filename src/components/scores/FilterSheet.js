@@ -1,10 +1,10 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { colors, PRESSED_OPACITY, spacing } from "@/theme";
 import { BottomSheet } from "../BottomSheet";
 import { Button } from "../Button";
 import { Icon } from "../Icon";
 import { MenuList } from "../MenuList";
-import { Text } from "../Text";
+import { RowLabel } from "../RowLabel";
 
 /** Chooses any number of `options`: `[{ value, label, description }]`. Changes apply at once. */
 export function FilterSheet({ options, values, onChange, ...sheetProps }) {
@@ -32,12 +32,7 @@ export function FilterSheet({ options, values, onChange, ...sheetProps }) {
               onPress={() => toggleValue(value)}
               style={({ pressed }) => [styles.option, pressed && styles.pressed]}
             >
-              <View style={styles.text}>
-                <Text variant="bodyBold">{label}</Text>
-                <Text variant="caption" color={colors.textSecondary}>
-                  {description}
-                </Text>
-              </View>
+              <RowLabel label={label} description={description} />
               <Icon
                 name={isChecked ? "checkbox" : "square-outline"}
                 size={26}
@@ -53,6 +48,5 @@ export function FilterSheet({ options, values, onChange, ...sheetProps }) {
 
 const styles = StyleSheet.create({
   option: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: 10 },
-  text: { flex: 1 },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -25,7 +25,7 @@ const DIGITS = Array.from(
 );
 
 /** Returns the y of the lower edge of underline `level` (1 is the first; 0 is the baseline). */
-export function getUnderlineBottom(level) {
+function getUnderlineBottom(level) {
   return level === 0 ? 0 : 1 + level * UNDERLINE_SPACING;
 }
 

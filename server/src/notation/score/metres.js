@@ -20,7 +20,7 @@ export function getMetreTicks({ numerator, denominator }) {
   return (numerator * 4 * TICKS_PER_QUARTER) / denominator;
 }
 
-export function isCompoundMetre({ numerator, denominator }) {
+function isCompoundMetre({ numerator, denominator }) {
   return denominator >= 8 && numerator % 3 === 0;
 }
 
