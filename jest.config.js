@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   "immer",
   "react-redux",
   "@reduxjs",
-  "@shopify/flash-list",
 ];
 
 function createProject(platform, overrides) {

@@ -1,3 +1,4 @@
+import { createTaskQueue } from "../helpers/taskQueue.js";
 import { MIGRATIONS } from "./migrations/index.js";
 
 /**
@@ -10,7 +11,7 @@ import { MIGRATIONS } from "./migrations/index.js";
 export function createDatabase(openConnection, migrations = MIGRATIONS) {
   let connection = null;
   let isMigrated = false;
-  let lastOperation = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   const statements = {
     execute: (sql, parameters = []) => connection.runAsync(sql, parameters),
@@ -41,13 +42,11 @@ export function createDatabase(openConnection, migrations = MIGRATIONS) {
   }
 
   function enqueueOperation(operation) {
-    const result = lastOperation.then(async () => {
+    return enqueueTask(async () => {
       connection ??= await openConnection();
       if (!isMigrated) await applyMigrations();
       return operation();
     });
-    lastOperation = result.catch(() => {});
-    return result;
   }
 
   return {
