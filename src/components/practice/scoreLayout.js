@@ -1,21 +1,12 @@
-/** The number of the score's tallest lines that must fit, so that the next one can be read ahead. */
-const MIN_VISIBLE_LINE_COUNT = 2.4;
 const SCROLL_MARGIN = 20;
 
 /** A jump to a distant bar is shown this long before it is played, or for half a bar if less. */
 const JUMP_LEAD_SEC = 1.2;
 
-/** Stacks the pages in `viewport`, and returns their rectangles and those of the bars in points. */
-export function layOutScore({ pages, playback }, viewport) {
-  const getAspectRatio = (pageIndex) => pages[pageIndex].height / pages[pageIndex].width;
-  const tallestLine = Math.max(
-    ...playback.bars.map((bar) => bar.height * getAspectRatio(bar.pageIndex)),
-  );
-  const width = Math.min(viewport.width, viewport.height / (MIN_VISIBLE_LINE_COUNT * tallestLine));
-
+function stackPages({ pages, playback }, width) {
   let height = 0;
-  const pageRects = pages.map((_, pageIndex) => {
-    const rect = { left: 0, top: height, width, height: width * getAspectRatio(pageIndex) };
+  const pageRects = pages.map((page) => {
+    const rect = { left: 0, top: height, width, height: (width * page.height) / page.width };
     height += rect.height;
     return rect;
   });
@@ -29,6 +20,29 @@ export function layOutScore({ pages, playback }, viewport) {
     };
   });
   return { width, height, pageRects, barRects };
+}
+
+/** Returns the greatest distance from the top of a line to the bottom of the next, at a width of 1. */
+function getTallestLinePair(score) {
+  const { bars } = score.playback;
+  const lineRects = stackPages(score, 1).barRects.filter(
+    (_, index) => bars[index].lineIndex !== bars[index - 1]?.lineIndex,
+  );
+  return Math.max(
+    ...lineRects.map((rect, index) => {
+      const nextRect = lineRects[index + 1] ?? rect;
+      return nextRect.top + nextRect.height - rect.top;
+    }),
+  );
+}
+
+/**
+ * Stacks the pages at the greatest width at which any two consecutive lines fit `viewport`, and
+ * returns their rectangles and those of the bars in points.
+ */
+export function layOutScore(score, viewport) {
+  const fittingWidth = Math.max(0, viewport.height - SCROLL_MARGIN) / getTallestLinePair(score);
+  return stackPages(score, Math.min(viewport.width, fittingWidth));
 }
 
 /** Returns true once the bar that follows `position` matters more than the current one. */

@@ -35,9 +35,18 @@ test("does not scroll on the last line of a loop that is in view", () => {
 });
 
 test("narrows the page until two lines fit a short viewport", () => {
-  const { barRects } = layOutScore(score, { width: 800, height: 240 });
+  const { barRects } = layOutScore(score, { width: 800, height: 220 });
 
   expect(barRects[0].height).toBeCloseTo(100);
+});
+
+test("fits the two lines on either side of a page break", () => {
+  const playback = buildPlayback({ bars: [{ y: 0.7 }, { y: 0.7 }, { pageIndex: 1, y: 0.1 }] });
+  const pages = [...score.pages, ...score.pages];
+
+  const { barRects } = layOutScore({ pages, playback }, { width: 400, height: 300 });
+
+  expect(barRects[2].top + barRects[2].height - barRects[0].top).toBeCloseTo(280);
 });
 
 test("positions a bar on a later page below the earlier pages", () => {
