@@ -184,6 +184,19 @@ describe("an engraved score", () => {
     expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
   });
 
+  test("labels the count-in until the first bar", async () => {
+    const getLabelOpacity = () =>
+      getAnimatedStyle(screen.getByTestId("count-in", { hidden: true })).opacity;
+    await openPractice();
+
+    await pressControl("Play");
+    await advanceTime(BAR_MS / 2);
+    expect(getLabelOpacity()).toBe(1);
+
+    await advanceTime(BAR_MS);
+    expect(getLabelOpacity()).toBe(0);
+  });
+
   test("starts at a tapped bar", async () => {
     await openPractice();
 

@@ -9,34 +9,22 @@ import { layOutScore } from "./scoreLayout";
 import { useScoreScroll } from "./useScoreScroll";
 
 const HIGHLIGHT_RADIUS = 10;
-const COUNT_IN_HEIGHT = 18;
 
 /** Fills the bar being played. At rest and during the count-in it outlines the start bar. */
 function BarCursor({ barRects, position, startBarIndex }) {
   const barIndex = useDerivedValue(() => position.get()?.barIndex ?? startBarIndex);
-  // Null at rest.
-  const isCountIn = useDerivedValue(() => position.get()?.isCountIn ?? null);
+  const isSounding = useDerivedValue(() => position.get()?.isCountIn === false);
   const cursorStyle = useAnimatedStyle(() => {
     const { left, top, width, height } = barRects[barIndex.get()];
-    const isSounding = isCountIn.get() === false;
     return {
       width,
       height,
       transform: [{ translateX: left }, { translateY: top }],
-      backgroundColor: `${colors.accent.fill}${isSounding ? "59" : "00"}`,
+      backgroundColor: `${colors.accent.fill}${isSounding.get() ? "59" : "00"}`,
     };
   });
-  const countInStyle = useAnimatedStyle(() => ({ opacity: isCountIn.get() ? 1 : 0 }));
 
-  return (
-    <Animated.View aria-hidden testID="bar-cursor" style={[styles.cursor, cursorStyle]}>
-      <Animated.View style={[styles.countIn, countInStyle]}>
-        <Text variant="captionBold" numberOfLines={1} maxFontSizeMultiplier={1}>
-          Count-in
-        </Text>
-      </Animated.View>
-    </Animated.View>
-  );
+  return <Animated.View aria-hidden testID="bar-cursor" style={[styles.cursor, cursorStyle]} />;
 }
 
 function ScorePages({
@@ -133,16 +121,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.accent.fill,
     pointerEvents: "none",
-  },
-  countIn: {
-    position: "absolute",
-    top: -COUNT_IN_HEIGHT,
-    left: spacing.sm,
-    width: 72,
-    height: COUNT_IN_HEIGHT,
-    alignItems: "center",
-    borderTopLeftRadius: HIGHLIGHT_RADIUS,
-    borderTopRightRadius: HIGHLIGHT_RADIUS,
-    backgroundColor: colors.accent.fill,
   },
 });

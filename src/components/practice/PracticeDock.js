@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import { Icon } from "@/components/Icon";
 import { BeatIndicator, BeatOutline } from "@/components/metronome/BeatIndicator";
 import { TempoStepButton } from "@/components/metronome/TempoStepButton";
@@ -30,6 +31,18 @@ function LoopPrompt({ anchorBarIndex }) {
         {message}
       </Text>
     </View>
+  );
+}
+
+function CountInLabel({ position }) {
+  const opacity = useDerivedValue(() => (position.get()?.isCountIn ? 1 : 0));
+  const labelStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View aria-hidden testID="count-in" style={[styles.countIn, labelStyle]}>
+      <Text variant="captionBold" color={colors.accent.fill} maxFontSizeMultiplier={1}>
+        Count-in
+      </Text>
+    </Animated.View>
   );
 }
 
@@ -96,6 +109,7 @@ export function PracticeDock(props) {
     <View style={[styles.dock, style]}>
       {settings.isMuted && <BeatOutline position={position} style={styles.outline} />}
       <View style={styles.controls}>
+        {bars && <CountInLabel position={position} />}
         <BeatIndicator
           position={position}
           beatCount={bars ? bars[startBarIndex].beatCount : settings.beatsPerBar}
@@ -165,6 +179,7 @@ const styles = StyleSheet.create({
   },
   outline: { borderRadius: radii.sheet },
   controls: { ...contentColumn, gap: spacing.sm },
+  countIn: { position: "absolute", top: 0, left: spacing.xs },
   transport: {
     height: TRANSPORT_ROW_HEIGHT,
     flexDirection: "row",
