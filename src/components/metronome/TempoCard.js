@@ -1,8 +1,10 @@
 import { StyleSheet, View } from "react-native";
+import { getTempoName } from "@/audio/tempo";
 import { BannerCard } from "@/components/Card";
+import { Text } from "@/components/Text";
 import { useBeatPosition } from "@/hooks/useBeatPosition";
 import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
-import { radii, spacing } from "@/theme";
+import { colors, radii, spacing } from "@/theme";
 import { BeatIndicator, BeatOutline } from "./BeatIndicator";
 import { TempoDial } from "./TempoDial";
 import { TempoStepButton } from "./TempoStepButton";
@@ -25,7 +27,9 @@ export function TempoCard({ metronome, dialSize, isWide }) {
       size={isWide ? 18 : 22}
     />
   );
-  const dial = <TempoDial {...tempoProps} size={dialSize} onPreview={previewBpm} />;
+  const dial = (
+    <TempoDial {...tempoProps} size={dialSize} hasTempoName={!isWide} onPreview={previewBpm} />
+  );
 
   return (
     <BannerCard style={isWide ? styles.wideCard : styles.card}>
@@ -35,6 +39,15 @@ export function TempoCard({ metronome, dialSize, isWide }) {
           {dial}
           <View style={styles.besideDial}>
             {beatIndicator}
+            <Text
+              aria-hidden
+              variant="label"
+              align="center"
+              color={colors.bannerTextSecondary}
+              maxFontSizeMultiplier={1.15}
+            >
+              {getTempoName(settings.bpm)}
+            </Text>
             <View style={styles.stepButtons}>
               <TempoStepButton {...tempoProps} step={-1} />
               <TempoStepButton {...tempoProps} step={1} />
@@ -64,7 +77,7 @@ const styles = StyleSheet.create({
     paddingBottom: 0,
   },
   outline: { borderRadius: radii.banner },
-  besideDial: { flex: 1, gap: spacing.lg },
+  besideDial: { flex: 1, gap: spacing.sm },
   stepButtons: { flexDirection: "row", justifyContent: "center", gap: spacing.lg },
   slower: { position: "absolute", left: spacing.md, bottom: spacing.md },
   faster: { position: "absolute", right: spacing.md, bottom: spacing.md },

@@ -57,7 +57,7 @@ function DialFace({ bpm, size }) {
 }
 
 /** A rotary tempo control. A drag calls `onPreview(bpm)` as it moves and `onChange(bpm)` at its end. */
-export function TempoDial({ bpm, size, onPreview, onChange }) {
+export function TempoDial({ bpm, size, hasTempoName = true, onPreview, onChange }) {
   const isCompact = size < MIN_ONE_LINE_CAPTION_SIZE;
   const turn = useSharedValue(null);
   const gesture = Gesture.Pan()
@@ -117,7 +117,7 @@ export function TempoDial({ bpm, size, onPreview, onChange }) {
           color={colors.bannerTextSecondary}
           maxFontSizeMultiplier={1.15}
         >
-          {["BPM", getTempoName(bpm)].join(isCompact ? "\n" : " · ")}
+          {hasTempoName ? ["BPM", getTempoName(bpm)].join(isCompact ? "\n" : " · ") : "BPM"}
         </Text>
       </View>
     </GestureDetector>
