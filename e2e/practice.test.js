@@ -38,7 +38,7 @@ test("check 6: finishing after 20 s saves no session and shows the toast", async
 
 test("a downloaded score is looped offline, saved and resumed", async (t) => {
   const { page, openApp, setAirplaneMode } = await openTestDevice(t, stack, {
-    path: "/scores/jasmine-flower",
+    path: "/scores/dance-of-the-golden-snake",
   });
   await getButton(page, "Download for offline").click();
   await page.getByText("is ready offline").waitFor();
@@ -50,7 +50,7 @@ test("a downloaded score is looped offline, saved and resumed", async (t) => {
   await getButton(page, "Bar 4").click();
   await page.getByRole("switch", { name: "Melody" }).click();
   await getButton(page, "Play").click();
-  await getButton(page, "Faster").click({ delay: 3000 });
+  await getButton(page, "Faster").click();
   await waitForCursorAt(page, "Bar 4");
   await waitForCursorAt(page, "Bar 3");
   assert.deepEqual(await findAccessibilityViolations(page), []);
@@ -61,7 +61,7 @@ test("a downloaded score is looped offline, saved and resumed", async (t) => {
   await openApp("/");
   await page.getByRole("button", { name: /^Resume/ }).click();
   await getButton(page, "Stop looping: Bars 3–4").waitFor();
-  assert.equal(await page.getByText(/^\d+% of 60$/).count(), 1);
+  assert.equal(await page.getByText("101% of 104").count(), 1);
 });
 
 test("in landscape the score scrolls ahead of the bar being played", async (t) => {
@@ -70,7 +70,7 @@ test("in landscape the score scrolls ahead of the bar being played", async (t) =
     viewport: { width: 740, height: 340 },
   });
   const getScrollOffset = () => page.getByTestId("score-scroll").evaluate((view) => view.scrollTop);
-  await getButton(page, "Bar 4").click();
+  await getButton(page, "Bar 6").click();
   const startOffset = await getScrollOffset();
 
   await waitForCursorAt(page, "Bar 8");
