@@ -26,7 +26,7 @@ export function loadSampler(audio) {
 }
 
 /** Returns `{ sampler, error, retry }`. `sampler` and `error` are both null while it loads. */
-export function useSamplerStatus() {
+export function useSampler() {
   const { audio } = useServices();
   const [sampler, setSampler] = useState(null);
   const [error, setError] = useState(null);
@@ -36,9 +36,4 @@ export function useSamplerStatus() {
   }, [audio, error]);
 
   return { sampler, error, retry: () => setError(null) };
-}
-
-/** Returns the app's one sampler, or null while it loads. */
-export function useSampler() {
-  return useSamplerStatus().sampler;
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { createBoardLayout } from "@/helpers/boardLayout";
-import { useSamplerStatus } from "@/hooks/useSampler";
+import { useSampler } from "@/hooks/useSampler";
 import { colors, spacing } from "@/theme";
 import { instrumentColors } from "@/theme/instrument";
 import { Button } from "../Button";
@@ -27,7 +27,7 @@ function SoundStatus({ hasFailed, onRetry }) {
 
 /** The instrument, filling its parent. The strings stay above `bottomInset`. */
 export function Guzheng({ tuningKey, bottomInset }) {
-  const { sampler, error, retry } = useSamplerStatus();
+  const { sampler, error, retry } = useSampler();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const layout = useMemo(
     () => (height > 0 ? createBoardLayout({ width, height, key: tuningKey, bottomInset }) : null),

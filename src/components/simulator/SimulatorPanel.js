@@ -58,8 +58,7 @@ export function SimulatorPanel() {
           align="center"
           maxFontSizeMultiplier={1.3}
         >
-          Pluck or sweep right of the bridges.{"\n"}Press left of a bridge and drag to bend the
-          note.
+          Pluck or sweep right of the bridges.{"\n"}Press left of a bridge and drag to bend.
         </Text>
       )}
     </View>

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from "react";
 import { createSharedOutput } from "@/audio/sharedOutput";
-import { useSamplerStatus } from "@/hooks/useSampler";
+import { useSampler } from "@/hooks/useSampler";
 import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
 
@@ -14,7 +14,7 @@ const ECHO_DURATION_MS = 400;
  */
 export function useReferenceTone({ isEnabled }) {
   const { audio } = useServices();
-  const { sampler, error, retry } = useSamplerStatus();
+  const { sampler, error, retry } = useSampler();
   const showToast = useToast();
   const [tone, setTone] = useState(null);
   const output = useMemo(
