@@ -45,7 +45,7 @@ async function listServerRecordIds(account) {
   return (await account.client.get("/me/records")).json().items.map(({ id }) => id);
 }
 
-test("check 12: a guest's 2 favourites are listed under the account after sign-in", async (t) => {
+test("acceptance check 12: a guest's 2 favourites are listed under the account after sign-in", async (t) => {
   const account = await createAccount(stack);
   const { page } = await openTestDevice(t, stack);
   await addFavourites(page, 2);

@@ -1,6 +1,7 @@
 import { listCachedLessons, replaceCachedLessons } from "@/database/lessonsRepository";
 import { downloadLessonImages, listLessonImagePaths } from "@/helpers/lessonImages";
 import { api } from "./api";
+import { fetchAllItems } from "./paging";
 
 /** @typedef {import("./schema").components["schemas"]["TechniqueLesson"]} TechniqueLesson */
 
@@ -15,26 +16,12 @@ async function runStorageQuery(callback) {
   }
 }
 
-/** @returns {Promise<{ data: TechniqueLesson[] } | { error: object }>} */
-async function fetchAllLessons(sendQuery) {
-  const lessons = [];
-  let cursor;
-  do {
-    const { data, error } = await sendQuery({
-      url: "/lessons",
-      params: { limit: PAGE_LIMIT, cursor },
-    });
-    if (error) return { error };
-    lessons.push(...data.items);
-    cursor = data.nextCursor;
-  } while (cursor);
-  return { data: lessons };
-}
-
 const lessonsApi = api.enhanceEndpoints({ addTagTypes: ["LessonImages"] }).injectEndpoints({
   endpoints: (build) => ({
+    /** Resolves to every {@link TechniqueLesson}. */
     getLessons: build.query({
-      queryFn: (argument, queryApi, options, sendQuery) => fetchAllLessons(sendQuery),
+      queryFn: (argument, queryApi, options, sendQuery) =>
+        fetchAllItems(sendQuery, { url: "/lessons", params: { limit: PAGE_LIMIT } }),
       keepUnusedDataFor: Infinity,
     }),
 

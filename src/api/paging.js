@@ -7,3 +7,16 @@ export const CURSOR_PAGING = {
 export function listPageItems(data) {
   return data?.pages.flatMap((page) => page.items);
 }
+
+/** Follows `nextCursor` to the last page, and resolves to `{ data }`, all items, or to `{ error }`. */
+export async function fetchAllItems(sendQuery, { url, params }) {
+  const items = [];
+  let cursor;
+  do {
+    const { data, error } = await sendQuery({ url, params: { ...params, cursor } });
+    if (error) return { error };
+    items.push(...data.items);
+    cursor = data.nextCursor;
+  } while (cursor);
+  return { data: items };
+}

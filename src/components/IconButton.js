@@ -6,10 +6,11 @@ import { RaisedPressable } from "./RaisedPressable";
 const PALETTE = { fill: colors.surface, border: colors.border };
 
 /** A square button. `label` is read by screen readers in place of the icon. */
-export function IconButton({ icon, label, color, style, ...pressableProps }) {
+export function IconButton({ icon, label, color, isDisabled = false, style, ...pressableProps }) {
   return (
     <RaisedPressable
       aria-label={label}
+      disabled={isDisabled}
       palette={PALETTE}
       radius={radii.control}
       depth={4}
@@ -18,7 +19,7 @@ export function IconButton({ icon, label, color, style, ...pressableProps }) {
       contentStyle={styles.content}
       {...pressableProps}
     >
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={isDisabled ? colors.borderStrong : color} />
     </RaisedPressable>
   );
 }

@@ -49,7 +49,7 @@ export function HistoryScreen() {
           icon="stats-chart"
           title="No practice yet"
           message="Open a score and tap Practise. Each session will be listed here."
-          action={{ label: "Find a score", onPress: () => router.dismissTo("/") }}
+          action={{ label: "Browse scores", onPress: () => router.dismissTo("/") }}
         />
       </Screen>
     );

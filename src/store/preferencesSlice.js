@@ -1,10 +1,10 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { listPreferences, upsertPreference } from "@/database/preferencesRepository";
+import { getOwnerId } from "@/database/recordsRepository";
 import { selectUserId } from "./sessionSlice";
 import { showStorageFailure } from "./toastSlice";
 
 export const DEVICE_SCOPE = "device";
-export const GUEST_SCOPE = "guest";
 
 function assignPreference(state, { scope, name, value }) {
   state[scope] ??= {};
@@ -31,7 +31,7 @@ export const preferencesSlice = createSlice({
 const { replacePreferences, setPreference } = preferencesSlice.actions;
 export const { selectPreference } = preferencesSlice.selectors;
 
-export const selectUserScope = (state) => selectUserId(state) ?? GUEST_SCOPE;
+export const selectUserScope = (state) => getOwnerId(selectUserId(state));
 
 export function loadPreferences() {
   return async (dispatch, getState, { database }) => {

@@ -2,17 +2,7 @@ import moment from "moment";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
-import { colors, spacing } from "@/theme";
-
-function PageButton({ isEnabled, ...props }) {
-  return (
-    <IconButton
-      disabled={!isEnabled}
-      color={isEnabled ? colors.textPrimary : colors.borderStrong}
-      {...props}
-    />
-  );
-}
+import { spacing } from "@/theme";
 
 /** Shows the dates that `weeks` cover, between buttons for the earlier and the later page. */
 export function WeekPager({ weeks, hasEarlier, hasLater, onEarlier, onLater }) {
@@ -20,16 +10,21 @@ export function WeekPager({ weeks, hasEarlier, hasLater, onEarlier, onLater }) {
   const lastDay = moment(weeks.at(-1).endAt).subtract(1, "second").format("D MMM YYYY");
   return (
     <View style={styles.row}>
-      <PageButton
+      <IconButton
         icon="arrow-back"
         label="Earlier weeks"
-        isEnabled={hasEarlier}
+        isDisabled={!hasEarlier}
         onPress={onEarlier}
       />
       <Text variant="label" align="center" aria-live="polite" style={styles.dates}>
         {`${firstDay} – ${lastDay}`}
       </Text>
-      <PageButton icon="arrow-forward" label="Later weeks" isEnabled={hasLater} onPress={onLater} />
+      <IconButton
+        icon="arrow-forward"
+        label="Later weeks"
+        isDisabled={!hasLater}
+        onPress={onLater}
+      />
     </View>
   );
 }

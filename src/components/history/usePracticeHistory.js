@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import {
@@ -7,7 +6,7 @@ import {
   sumPracticeByScore,
 } from "@/database/practiceHistoryRepository";
 import { listWeeks } from "@/helpers/weeks";
-import { useIsAppActive } from "@/hooks/useIsAppActive";
+import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import { useServices } from "@/hooks/useServices";
 import { selectRecordsVersion } from "@/store/recordsSlice";
 import { selectUserId } from "@/store/sessionSlice";
@@ -20,8 +19,7 @@ function useRecordQuery(query, argument) {
   const services = useServices();
   const userId = useSelector(selectUserId);
   const recordsVersion = useSelector(selectRecordsVersion);
-  const isFocused = useIsFocused();
-  const isVisible = useIsAppActive() && isFocused;
+  const isVisible = useIsScreenVisible();
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState({});
 

@@ -26,8 +26,7 @@ export function StepControls({ steps, stepIndex, onStepIndexChange, nextLesson }
       <IconButton
         icon="arrow-back"
         label="Previous step"
-        disabled={isFirstStep}
-        color={isFirstStep ? colors.borderStrong : undefined}
+        isDisabled={isFirstStep}
         onPress={() => showStep(stepIndex - 1)}
       />
       <View style={styles.progress}>

@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 import { ERA_LABELS } from "@/helpers/scoreSummary";
 import { Chip, ChipRow } from "../Chip";
 import { FilterSheet } from "./FilterSheet";
-import { DIFFICULTY_OPTIONS, KEY_OPTIONS } from "./scoreFilters";
+import { DIFFICULTY_OPTIONS, KEY_FILTER_OPTIONS } from "./scoreFilters";
 
 export function FilterBar({ filters, onChange }) {
   const updateFilters = (changes) => onChange({ ...filters, ...changes });
@@ -40,7 +40,7 @@ export function FilterBar({ filters, onChange }) {
       <MultipleChoiceChip
         name="Key"
         icon="musical-note"
-        options={KEY_OPTIONS}
+        options={KEY_FILTER_OPTIONS}
         values={filters.keys}
         onChange={(keys) => updateFilters({ keys })}
       />

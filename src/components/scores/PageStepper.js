@@ -4,22 +4,14 @@ import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 
 export function PageStepper({ pageIndex, pageCount, onChange, style }) {
-  function renderStepButton(label, icon, targetIndex) {
-    const isDisabled = targetIndex < 0 || targetIndex >= pageCount;
-    return (
-      <IconButton
-        label={label}
-        icon={icon}
-        disabled={isDisabled}
-        color={isDisabled ? colors.borderStrong : colors.textPrimary}
-        onPress={() => onChange(targetIndex)}
-      />
-    );
-  }
-
   return (
     <View style={[styles.stepper, style]}>
-      {renderStepButton("Previous page", "chevron-back", pageIndex - 1)}
+      <IconButton
+        icon="chevron-back"
+        label="Previous page"
+        isDisabled={pageIndex === 0}
+        onPress={() => onChange(pageIndex - 1)}
+      />
       <Text
         variant="label"
         color={colors.textSecondary}
@@ -28,7 +20,12 @@ export function PageStepper({ pageIndex, pageCount, onChange, style }) {
       >
         Page {pageIndex + 1} of {pageCount}
       </Text>
-      {renderStepButton("Next page", "chevron-forward", pageIndex + 1)}
+      <IconButton
+        icon="chevron-forward"
+        label="Next page"
+        isDisabled={pageIndex === pageCount - 1}
+        onPress={() => onChange(pageIndex + 1)}
+      />
     </View>
   );
 }

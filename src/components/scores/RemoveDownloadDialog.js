@@ -17,7 +17,7 @@ export function RemoveDownloadDialog({ score, isVisible, onClose }) {
       icon="trash"
       tone="danger"
       title="Remove this download?"
-      message={`You will need a connection to open “${score.title}” again.`}
+      message={`You’ll need a connection to open “${score.title}” again.`}
       primaryAction={{ label: "Remove", onPress: confirmRemoval }}
       secondaryAction={{ label: "Keep it", onPress: onClose }}
     />

@@ -24,8 +24,8 @@ export function ScoreActions({ score }) {
         <IconButton
           icon="arrow-down-circle-outline"
           label="Download for offline"
-          color={isDownloading ? colors.borderStrong : colors.primary.onTint}
-          disabled={isDownloading}
+          color={colors.primary.onTint}
+          isDisabled={isDownloading}
           onPress={startTransfer}
         />
       )}

@@ -6,7 +6,7 @@ export const DIFFICULTY_OPTIONS = [
   { value: 5, label: "Level 5", description: "Fast passages and independent hands" },
 ];
 
-export const KEY_OPTIONS = [
+export const KEY_FILTER_OPTIONS = [
   { value: "D", label: "Key D", description: "The standard tuning" },
   { value: "G", label: "Key G", description: "From D, raise 4 strings" },
   { value: "C", label: "Key C", description: "From D, raise 8 strings" },
