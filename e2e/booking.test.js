@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { waitUntil } from "../server/test/support/waitUntil.js";
 import { findAccessibilityViolations } from "./support/accessibility.js";
 import {
   addSlot,
@@ -13,7 +14,6 @@ import {
   listOpenSlotIds,
   payAtProcessor,
   submitPaymentPage,
-  waitUntil,
 } from "./support/bookings.js";
 import { openTestDevice } from "./support/device.js";
 import { createAccount, signInFromScreen } from "./support/signIn.js";

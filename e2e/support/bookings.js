@@ -1,11 +1,9 @@
 import assert from "node:assert/strict";
-import { setTimeout } from "node:timers/promises";
 import { addDuration, HOUR_MS } from "../../server/src/durations.js";
 import { approveTeacher } from "../../server/src/modules/teachers/administration.js";
+import { waitUntil } from "../../server/test/support/waitUntil.js";
 import { createAccount } from "./signIn.js";
 
-const POLLING_INTERVAL_MS = 50;
-const POLLING_TIMEOUT_MS = 15_000;
 const TEACHER_PROFILE = {
   school: "Riverside Guzheng Studio",
   bio: "I teach patient, step-by-step lessons for all ages.",
@@ -23,17 +21,6 @@ async function readJson(responsePromise) {
 export const findButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 export const findPaymentPage = (page) => page.frameLocator('iframe[title="Payment page"]');
-
-/** Resolves to the first truthy result of `getValue`. */
-export async function waitUntil(getValue) {
-  const deadlineMs = Date.now() + POLLING_TIMEOUT_MS;
-  while (Date.now() < deadlineMs) {
-    const value = await getValue();
-    if (value) return value;
-    await setTimeout(POLLING_INTERVAL_MS);
-  }
-  throw new Error(`${getValue} returned no value within ${POLLING_TIMEOUT_MS} ms`);
-}
 
 export async function createTeacher(stack, { displayName = "Lin Yue", ...profile } = {}) {
   const account = await createAccount(stack, { role: "teacher", displayName });
