@@ -55,7 +55,7 @@ async function openSimulator(t) {
 
 const listNames = (notes) => notes.map(({ name }) => name);
 
-test("check 7: a drag across five strings sounds five distinct notes, in order", async (t) => {
+test("acceptance check 7: a drag across five strings sounds five distinct notes, in order", async (t) => {
   const { page, takeNotes, dispatchTouch } = await openSimulator(t);
   const start = await getStringPoint(page, "String 11, D4");
   const end = await getStringPoint(page, "String 7, B4");

@@ -57,7 +57,7 @@ async function openTuner(t, permissions) {
   return device;
 }
 
-test("check 3: a 442 Hz tone shows A4 at +8 cents, and the needle is not green", async (t) => {
+test("acceptance check 3: a 442 Hz tone shows A4 at +8 cents, and the needle is not green", async (t) => {
   const { page } = await openTuner(t, ["microphone"]);
   const getNeedleColor = () =>
     page.getByTestId("tuner-needle").evaluate((node) => getComputedStyle(node).backgroundColor);
@@ -111,7 +111,7 @@ test("the metronome plays on under the simulator, and yields to the tuner", asyn
   assert.equal(await stopButton.count(), 0);
 });
 
-test("check 4: a denied microphone shows the explanation and Open settings", async (t) => {
+test("acceptance check 4: a denied microphone shows the explanation and Open settings", async (t) => {
   const { page } = await openTuner(t, []);
 
   await page.getByRole("button", { name: "Open settings" }).waitFor();

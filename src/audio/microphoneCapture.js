@@ -1,9 +1,12 @@
-const pendingOperations = new WeakMap();
+import { createTaskQueue } from "../helpers/taskQueue.js";
+
+const queuesByMicrophone = new WeakMap();
 
 /** Runs the operations on one microphone in order, so that a stop never overtakes its start. */
 function queueOperation(microphone, operation) {
-  const previous = pendingOperations.get(microphone) ?? Promise.resolve();
-  pendingOperations.set(microphone, previous.then(operation, operation));
+  if (!queuesByMicrophone.has(microphone)) queuesByMicrophone.set(microphone, createTaskQueue());
+  const enqueueTask = queuesByMicrophone.get(microphone);
+  enqueueTask(operation);
 }
 
 /**

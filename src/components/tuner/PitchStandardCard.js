@@ -9,11 +9,6 @@ import { Text } from "../Text";
 const MIN_A4_HZ = 430;
 const MAX_A4_HZ = 450;
 
-function StepButton({ isDisabled, ...buttonProps }) {
-  const color = isDisabled ? colors.borderStrong : colors.textPrimary;
-  return <IconButton disabled={isDisabled} color={color} {...buttonProps} />;
-}
-
 export function PitchStandardCard({ a4Hz, onChange }) {
   return (
     <Card style={styles.card}>
@@ -25,13 +20,13 @@ export function PitchStandardCard({ a4Hz, onChange }) {
           {a4Hz === DEFAULT_A4_HZ ? "Standard pitch" : `Standard pitch is ${DEFAULT_A4_HZ} Hz`}
         </Text>
       </View>
-      <StepButton
+      <IconButton
         icon="remove"
         label="Lower A4 by 1 Hz"
         isDisabled={a4Hz <= MIN_A4_HZ}
         onPress={() => onChange(a4Hz - 1)}
       />
-      <StepButton
+      <IconButton
         icon="add"
         label="Raise A4 by 1 Hz"
         isDisabled={a4Hz >= MAX_A4_HZ}

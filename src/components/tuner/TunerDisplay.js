@@ -1,6 +1,7 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { getNoteName, getStringNumber } from "@/audio/tunings";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { colors, MIN_TOUCH_SIZE, PRESSED_OPACITY, radii, spacing } from "@/theme";
 import { instrumentColors } from "@/theme/instrument";
 import { BannerCard } from "../Card";
@@ -53,15 +54,7 @@ export function TunerDisplay({ tuner }) {
   const gaugeWidth = Math.min(MAX_GAUGE_WIDTH, useWindowDimensions().width - GAUGE_MARGIN);
   const advice = getAdvice(tuner);
   const announcement = reading && `String ${getStringNumber(reading.stringIndex)}. ${advice.text}`;
-
-  useEffect(() => {
-    if (!announcement) return undefined;
-    const timer = setTimeout(
-      () => AccessibilityInfo.announceForAccessibility(announcement),
-      ANNOUNCEMENT_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [announcement]);
+  useAnnouncement(useDebouncedValue(announcement, ANNOUNCEMENT_DELAY_MS));
 
   return (
     <BannerCard style={styles.card}>
