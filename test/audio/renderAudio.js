@@ -55,20 +55,22 @@ export async function renderAudio(options, start) {
  * of the last silent frame before it, which is where a click's waveform starts.
  */
 export function findOnsets({ samples, sampleRate }) {
+  // Reading a global is slow in Jest's sandbox, and this loop visits millions of frames.
+  const { abs, max } = Math;
   const silenceThreshold = 1e-4;
   const gapFrameCount = 0.005 * sampleRate;
   const onsets = [];
   let lastSoundFrame = -Infinity;
   let onset = null;
   for (let frame = 0; frame < samples.length; frame++) {
-    const magnitude = Math.abs(samples[frame]);
+    const magnitude = abs(samples[frame]);
     if (magnitude < silenceThreshold) continue;
     if (frame - lastSoundFrame > gapFrameCount) {
       onset = { time: (frame - 1) / sampleRate, peak: 0 };
       onsets.push(onset);
     }
     lastSoundFrame = frame;
-    onset.peak = Math.max(onset.peak, magnitude);
+    onset.peak = max(onset.peak, magnitude);
     onset.durationSec = frame / sampleRate - onset.time;
   }
   return onsets;
