@@ -1,56 +1,21 @@
 import "@test/realReanimated";
 import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 import { getAnimatedStyle } from "react-native-reanimated";
-import { ContinuePractisingCard } from "@/components/practice/ContinuePractisingCard";
 import { listRecords } from "@/database/recordsRepository";
 import { setAppState } from "@test/appState";
-import { buildPlayback } from "@test/audio/buildPlayback";
-import { createFakeServices } from "@test/createFakeServices";
-import { createScore, serveScores } from "@test/fixtures/scores";
-import { advanceTime, renderScreen } from "@test/renderScreen";
+import { createScore } from "@test/fixtures/scores";
+import {
+  BAR_MS,
+  buildScore,
+  layOutScore,
+  navigateToPractice,
+  openPractice,
+  pressControl,
+  renderApp,
+} from "@test/practiceScreen";
+import { advanceTime } from "@test/renderScreen";
 import { PlayScreen } from "./PlayScreen";
-import { PracticeScreen } from "./PracticeScreen";
-
-const VIEWPORT = { width: 400, height: 500 };
-const BAR_MS = 1000;
-
-const buildScore = (barCount) =>
-  createScore({
-    tempoBpm: 120,
-    pages: [{ width: 400, height: 1000 }],
-    playback: buildPlayback({ bars: Array(barCount).fill({ beatCount: 2 }) }),
-  });
-
-async function pressControl(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
-async function layOutScore() {
-  const viewport = screen.queryByTestId("score-viewport");
-  if (viewport) fireEvent(viewport, "layout", { nativeEvent: { layout: VIEWPORT } });
-  await advanceTime();
-}
-
-async function renderApp({ score = buildScore(6), services, HomeScreen = ContinuePractisingCard }) {
-  const resolvedServices = services ?? (await createFakeServices());
-  serveScores(resolvedServices.server, [score]);
-  const routes = { "practice/[id]": PracticeScreen };
-  return renderScreen(HomeScreen, { routes, services: resolvedServices });
-}
-
-async function navigateToPractice(scoreId = "jasmine-flower") {
-  act(() => router.push(`/practice/${scoreId}`));
-  await advanceTime();
-  await layOutScore();
-}
-
-async function openPractice(options = {}) {
-  const view = await renderApp(options);
-  await navigateToPractice();
-  return view;
-}
 
 async function chooseLoop(firstBarName, lastBarName) {
   await pressControl("Loop");
