@@ -31,7 +31,7 @@ async function turnDial(page, fromDegrees, toDegrees) {
 
 const waitForBpm = (page, bpm) => page.locator(`[role=slider][aria-valuenow="${bpm}"]`).waitFor();
 
-test("check 5: turning the dial up at 240 BPM leaves it at 240", async (t) => {
+test("acceptance check 5: turning the dial up at 240 BPM leaves it at 240", async (t) => {
   const { page } = await openTestDevice(t, stack, { path: "/play" });
   await turnDial(page, -100, 140);
   await waitForBpm(page, 240);

@@ -22,7 +22,7 @@ function waitForCursorAt(page, barName) {
   }, barName);
 }
 
-test("check 6: finishing after 20 s saves no session and shows the toast", async (t) => {
+test("acceptance check 6: finishing after 20 s saves no session and shows the toast", async (t) => {
   const { page, openApp } = await openTestDevice(t, stack, { path: "/scores/jasmine-flower" });
   await getButton(page, "Practise").click();
   await page.getByRole("button", { name: /^Pause timer/ }).waitFor();

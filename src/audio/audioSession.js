@@ -1,3 +1,5 @@
+import { createTaskQueue } from "../helpers/taskQueue.js";
+
 const isMixable = (first, second) =>
   first.mode === "playback" && second.mode === "playback" && (first.isShared || second.isShared);
 
@@ -10,7 +12,7 @@ const isMixable = (first, second) =>
 export function createAudioSession({ applyState }) {
   let claims = [];
   let appliedStateKey = "null";
-  let pendingUpdate = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function getRequiredState() {
     if (claims.length === 0) return null;
@@ -31,10 +33,7 @@ export function createAudioSession({ applyState }) {
     }
   }
 
-  function queueUpdate() {
-    pendingUpdate = pendingUpdate.then(applyRequiredState);
-    return pendingUpdate;
-  }
+  const queueUpdate = () => enqueueTask(applyRequiredState);
 
   /** Ends the claims that satisfy `shouldRevoke`, and passes `reason` to their `onRevoked`. */
   function revokeClaims(reason, shouldRevoke = () => true) {

@@ -3,7 +3,7 @@ import { CLICK_DURATION_SEC, getClickSamples } from "./clickSounds.js";
 import { disposeSourceAfter } from "./sourceDisposal.js";
 
 /** It exceeds a 1 s stall, and is short because each scheduled pluck holds a copy of its sample. */
-export const PLUCK_LOOKAHEAD_SEC = 1.5;
+const PLUCK_LOOKAHEAD_SEC = 1.5;
 
 /** The last note rings this long past the final bar line. */
 export const RING_OUT_SEC = 1.2;

@@ -2,6 +2,7 @@ import { Formik } from "formik";
 import { object, string } from "yup";
 import { Dialog } from "@/components/Dialog";
 import { FormField } from "@/components/FormField";
+import { joinDetails } from "@/helpers/scoreSummary";
 import { getPresetSettings, usePresets } from "./usePresets";
 
 const MAX_NAME_LENGTH = 20;
@@ -18,14 +19,12 @@ const PRESET_SCHEMA = object({
 
 export function describePreset(preset) {
   const { bpm, beatsPerBar, accentFirst, subdivision } = getPresetSettings(preset);
-  return [
+  return joinDetails(
     `${bpm} BPM`,
     `${beatsPerBar} beats`,
     subdivision > 1 && `${subdivision} clicks per beat`,
     !accentFirst && "no accent",
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }
 
 /** Names and saves `preset`, which is new when it has no id. Render it only while it is open. */

@@ -1,20 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { OptionGroup } from "@/components/OptionGroup";
+import { RowLabel } from "@/components/RowLabel";
 import { Text } from "@/components/Text";
-import { colors, spacing } from "@/theme";
+import { spacing } from "@/theme";
 import { StepButton } from "./StepButton";
 
 function SettingRow({ label, description, children }) {
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
-        <Text variant="bodyBold">{label}</Text>
-        {description && (
-          <Text variant="caption" color={colors.textSecondary}>
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabel label={label} description={description} style={styles.text} />
       {children}
     </View>
   );
@@ -59,6 +53,7 @@ export function StepperRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
+  // The label keeps its own width, so wide controls wrap below it.
   text: { flexGrow: 1, flexShrink: 1 },
   stepper: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   value: { minWidth: 70 },

@@ -27,7 +27,12 @@ export function DockButton({
     >
       <Icon name={icon} size={label ? 17 : 21} color={color} />
       {label && (
-        <Text variant="captionBold" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="captionBold"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={isStacked ? 1.1 : 1.3}
+        >
           {label}
         </Text>
       )}

@@ -1,12 +1,13 @@
 import { Dialog } from "@/components/Dialog";
 import { formatCount, formatDuration } from "@/helpers/format";
+import { convertToMinutes } from "@/helpers/practiceTime";
 import { MIN_SESSION_SEC } from "./usePracticeSession";
 
 function getSummaryProps({ durationSec, closeScreen }, { title, bpm }) {
   return {
     icon: "ribbon",
     tone: "accent",
-    title: `${formatCount(Math.round(durationSec / 60), "minute")} practised`,
+    title: `${formatCount(convertToMinutes(durationSec), "minute")} practised`,
     message: `${title} at ${bpm} BPM is saved in your practice history.`,
     primaryAction: { label: "Done", onPress: closeScreen },
     onClose: closeScreen,
