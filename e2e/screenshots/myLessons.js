@@ -49,7 +49,7 @@ async function captureLearner(device) {
   const { page, openApp } = device;
   const { openTab, captureAfter } = createSteps(device);
   await openApp("/my-lessons");
-  await captureAfter("Times in", "my-lessons-upcoming");
+  await captureAfter("Shown in", "my-lessons-upcoming");
   await device.setAirplaneMode(true);
   await captureAfter("may be out of date", "my-lessons-offline");
   await device.setAirplaneMode(false);
@@ -72,7 +72,7 @@ async function captureTeacher(device) {
   const { page } = device;
   const { openTab, captureAfter } = createSteps(device);
   await openTab("Teacher");
-  await captureAfter("Times in", "teaching-calendar");
+  await captureAfter("Shown in", "teaching-calendar");
   await page
     .getByRole("radio", { name: /\d times?$/ })
     .last()

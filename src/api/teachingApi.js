@@ -1,25 +1,18 @@
 // Each query's argument is the user's id, so that one account never reads another's cache entry.
 import { api } from "./api";
+import { fetchAllItems } from "./paging";
 
 /** @typedef {import("./schema").components["schemas"]["TeachingProfile"]} TeachingProfile */
-
-async function fetchAllOwnSlots(userId, queryApi, extraOptions, sendQuery) {
-  const slots = [];
-  let cursor;
-  do {
-    const { data, error } = await sendQuery({ url: "/slots", params: { cursor } });
-    if (error) return { error };
-    slots.push(...data.items);
-    cursor = data.nextCursor;
-  } while (cursor);
-  return { data: slots };
-}
 
 export const teachingApi = api
   .enhanceEndpoints({ addTagTypes: ["Slots", "TeachingProfile"] })
   .injectEndpoints({
     endpoints: (build) => ({
-      getOwnSlots: build.query({ queryFn: fetchAllOwnSlots, providesTags: ["Slots"] }),
+      getOwnSlots: build.query({
+        queryFn: (userId, queryApi, options, sendQuery) =>
+          fetchAllItems(sendQuery, { url: "/slots" }),
+        providesTags: ["Slots"],
+      }),
       addSlot: build.mutation({
         query: ({ startAt, timeZone }) => ({
           url: "/slots",

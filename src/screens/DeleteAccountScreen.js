@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 import { useGetDeletionPreviewQuery } from "@/api/accountApi";
+import { SignedOutScreen } from "@/components/SignedOutScreen";
 import { DeletionDialog } from "@/components/account/DeletionDialog";
 import { DeletionSummary } from "@/components/account/DeletionSummary";
 import { getLogin } from "@/components/account/login";
-import { SignedOutScreen } from "@/components/account/SignedOutScreen";
 import { Button } from "@/components/Button";
 import { ErrorState } from "@/components/ErrorState";
 import { Notice } from "@/components/Notice";

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useSelector } from "react-redux";
-import { SignedOutScreen } from "@/components/account/SignedOutScreen";
+import { SignedOutScreen } from "@/components/SignedOutScreen";
 import { BookedBanner } from "@/components/bookings/BookedBanner";
 import { LearnerBookingCard } from "@/components/bookings/LearnerBookingCard";
 import { StaleListNotice } from "@/components/bookings/StaleListNotice";

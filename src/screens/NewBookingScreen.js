@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useSelector } from "react-redux";
 import { useGetTeacherQuery } from "@/api/teachersApi";
-import { SignedOutScreen } from "@/components/account/SignedOutScreen";
+import { SignedOutScreen } from "@/components/SignedOutScreen";
 import { Checkout } from "@/components/checkout/Checkout";
 import { CheckoutPlaceholder } from "@/components/checkout/CheckoutPlaceholder";
 import { TeacherUnavailableState } from "@/components/teachers/TeacherUnavailableState";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useSelector } from "react-redux";
 import { useGetBookingQuery } from "@/api/bookingsApi";
-import { SignedOutScreen } from "@/components/account/SignedOutScreen";
+import { SignedOutScreen } from "@/components/SignedOutScreen";
 import { Checkout } from "@/components/checkout/Checkout";
 import { CheckoutPlaceholder } from "@/components/checkout/CheckoutPlaceholder";
 import { useStoreCheckout } from "@/components/checkout/useInterruptedCheckout";

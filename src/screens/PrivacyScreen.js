@@ -1,5 +1,5 @@
-import { DetailRow } from "@/components/account/DetailRow";
 import { Button } from "@/components/Button";
+import { DetailRow } from "@/components/DetailRow";
 import { MenuList } from "@/components/MenuList";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";

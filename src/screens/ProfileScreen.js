@@ -1,8 +1,8 @@
 import { FormikProvider } from "formik";
 import { useSelector } from "react-redux";
-import { DetailRow } from "@/components/account/DetailRow";
-import { SignedOutScreen } from "@/components/account/SignedOutScreen";
-import { UnsavedChangesDialog } from "@/components/account/UnsavedChangesDialog";
+import { DetailRow } from "@/components/DetailRow";
+import { SignedOutScreen } from "@/components/SignedOutScreen";
+import { UnsavedChangesDialog } from "@/components/UnsavedChangesDialog";
 import { useProfileForm } from "@/components/account/useProfileForm";
 import { Button } from "@/components/Button";
 import { FormField } from "@/components/FormField";

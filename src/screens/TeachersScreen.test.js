@@ -91,7 +91,7 @@ describe("Teacher detail", () => {
   test("puts slots on either side of local midnight on their own days", async () => {
     setDeviceTime("Asia/Shanghai", "2027-01-11T02:00:00Z");
     await renderTeacher(["2027-01-12T15:15:00Z", "2027-01-12T16:00:00Z"]);
-    expect(screen.getByText("Times in Shanghai time")).toBeOnTheScreen();
+    expect(screen.getByText("Shown in Shanghai time")).toBeOnTheScreen();
     expect(screen.getByRole("heading", { name: "Tuesday 12 January" })).toBeOnTheScreen();
     expect(screen.getAllByRole("button", { name: /^Book/ })).toHaveLength(1);
 

@@ -117,7 +117,7 @@ describe("bookings", () => {
   test("a future lesson shows its note and can be confirmed, but not completed", async () => {
     await openBookings({ note: "Grade 3" }, { confirm: { teacherConfirmedAt: getInstantIn(0) } });
     expect(screen.getByText("Grade 3")).toBeOnTheScreen();
-    expect(screen.getByText("Times in London time")).toBeOnTheScreen();
+    expect(screen.getByText("Shown in London time")).toBeOnTheScreen();
 
     await pressControl("Confirm");
 

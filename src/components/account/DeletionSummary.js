@@ -1,8 +1,8 @@
+import { DetailRow } from "@/components/DetailRow";
 import { MenuList } from "@/components/MenuList";
 import { Text } from "@/components/Text";
 import { formatDayAndTime } from "@/helpers/lessonTimes";
 import { formatPrice } from "@/helpers/prices";
-import { DetailRow } from "./DetailRow";
 
 function describeRefund(booking) {
   return booking.isRefunded

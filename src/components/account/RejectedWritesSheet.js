@@ -1,12 +1,12 @@
 import { useDispatch, useSelector } from "react-redux";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
+import { DetailRow } from "@/components/DetailRow";
 import { MenuList } from "@/components/MenuList";
 import { Text } from "@/components/Text";
 import { selectSummaries } from "@/store/savedScoresSlice";
 import { discardRejectedWrites, retryRejectedWrites } from "@/store/syncSlice";
 import { colors } from "@/theme";
-import { DetailRow } from "./DetailRow";
 
 const TYPE_LABELS = {
   favourite: "Favourite",

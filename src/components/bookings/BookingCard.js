@@ -1,11 +1,12 @@
 import moment from "moment";
 import { Children } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatWeekday } from "@/helpers/dates";
 import { formatDay, formatLessonTime } from "@/helpers/lessonTimes";
 import { formatPrice } from "@/helpers/prices";
 import { colors, radii, spacing } from "@/theme";
 import { Card } from "../Card";
-import { IconLine } from "../teachers/IconLine";
+import { IconLine } from "../IconLine";
 import { Text } from "../Text";
 import { describeCharge, describeRefund, describeStatus } from "./bookingStatus";
 import { StatusBadge } from "./StatusBadge";
@@ -16,7 +17,7 @@ function DateTile({ startAt, isActive }) {
   return (
     <View aria-hidden style={[styles.tile, isActive && styles.activeTile]}>
       <Text variant="captionBold" {...textProps}>
-        {moment(startAt).format("ddd")}
+        {formatWeekday(startAt)}
       </Text>
       <Text variant="heading" {...textProps}>
         {moment(startAt).date()}

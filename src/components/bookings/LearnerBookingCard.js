@@ -1,6 +1,6 @@
 import { hasStarted, isCancellable, isJoinable } from "@/helpers/bookingRules";
 import { useNowMs } from "@/hooks/useNowMs";
-import { IconLine } from "../teachers/IconLine";
+import { IconLine } from "../IconLine";
 import { ActionRow, BookingCard } from "./BookingCard";
 import { CancelLessonButton } from "./CancelLessonButton";
 import { JoinButton } from "./JoinButton";

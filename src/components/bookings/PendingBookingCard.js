@@ -4,7 +4,7 @@ import { getHoldRemainingSec } from "@/helpers/bookingRules";
 import { formatDuration } from "@/helpers/format";
 import { useNowMs } from "@/hooks/useNowMs";
 import { Button } from "../Button";
-import { IconLine } from "../teachers/IconLine";
+import { IconLine } from "../IconLine";
 import { ActionRow, BookingCard } from "./BookingCard";
 import { useReportResult } from "./useReportResult";
 

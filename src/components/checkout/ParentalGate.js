@@ -7,7 +7,7 @@ import { BottomSheet } from "../BottomSheet";
 import { Button } from "../Button";
 import { Card } from "../Card";
 import { FormField } from "../FormField";
-import { IconLine } from "../teachers/IconLine";
+import { IconLine } from "../IconLine";
 import { Text } from "../Text";
 
 const WRONG_ANSWER_MESSAGE = "That’s not right. Here is a new number.";

@@ -1,8 +1,8 @@
-import moment from "moment";
 import { StyleSheet, View } from "react-native";
 import { PressableCard } from "@/components/Card";
 import { IconTile } from "@/components/IconTile";
 import { Text } from "@/components/Text";
+import { formatDate } from "@/helpers/dates";
 import { formatCount } from "@/helpers/format";
 import { formatPracticeTime } from "@/helpers/practiceTime";
 import { colors, spacing } from "@/theme";
@@ -15,7 +15,7 @@ export function getPracticeTitle({ scoreId, scoreTitle }) {
 export function ScorePracticeRow({ totals, onPress }) {
   const title = getPracticeTitle(totals);
   const time = formatPracticeTime(totals.durationSec);
-  const lastDay = moment(totals.lastStartedAt).format("D MMM YYYY");
+  const lastDay = formatDate(totals.lastStartedAt);
   const detail = `${formatCount(totals.sessionCount, "session")} · last on ${lastDay}`;
   return (
     <PressableCard

@@ -1,12 +1,13 @@
 import { router } from "expo-router";
-import moment from "moment";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
-import { DetailRow } from "@/components/account/DetailRow";
+import { DetailRow } from "@/components/DetailRow";
 import { ErrorState } from "@/components/ErrorState";
 import { MenuList } from "@/components/MenuList";
 import { Text } from "@/components/Text";
+import { formatWeekdayAndDate } from "@/helpers/dates";
 import { formatCount } from "@/helpers/format";
+import { formatTime } from "@/helpers/lessonTimes";
 import { formatPracticeTime } from "@/helpers/practiceTime";
 import { colors } from "@/theme";
 import { getPracticeTitle } from "./ScorePracticeRow";
@@ -44,7 +45,7 @@ export function ScoreSessionsSheet({ totals, onClose }) {
             <DetailRow
               key={session.id}
               title={describeSession(session)}
-              description={moment(session.startedAt).format("ddd D MMM YYYY, HH:mm")}
+              description={`${formatWeekdayAndDate(session.startedAt)}, ${formatTime(session.startedAt)}`}
             />
           ))}
         </MenuList>

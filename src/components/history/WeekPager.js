@@ -2,12 +2,13 @@ import moment from "moment";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
+import { formatDate, formatShortDate } from "@/helpers/dates";
 import { spacing } from "@/theme";
 
 /** Shows the dates that `weeks` cover, between buttons for the earlier and the later page. */
 export function WeekPager({ weeks, hasEarlier, hasLater, onEarlier, onLater }) {
-  const firstDay = moment(weeks[0].startAt).format("D MMM");
-  const lastDay = moment(weeks.at(-1).endAt).subtract(1, "second").format("D MMM YYYY");
+  const firstDay = formatShortDate(weeks[0].startAt);
+  const lastDay = formatDate(moment(weeks.at(-1).endAt).subtract(1, "second"));
   return (
     <View style={styles.row}>
       <IconButton

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { BannerCard } from "@/components/Card";
 import { Skeleton, SkeletonBlock } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
+import { formatShortDate } from "@/helpers/dates";
 import { formatCount } from "@/helpers/format";
 import { convertToMinutes } from "@/helpers/practiceTime";
 import { colors, radii, spacing } from "@/theme";
@@ -19,7 +20,8 @@ function formatWeekLabel(weeks, index) {
   const getMonth = (weekIndex) => weeks[weekIndex].startAt.getMonth();
   const hasMonth =
     index === 0 ? getMonth(0) === getMonth(1) : getMonth(index) !== getMonth(index - 1);
-  return moment(weeks[index].startAt).format(hasMonth ? "D MMM" : "D");
+  const { startAt } = weeks[index];
+  return hasMonth ? formatShortDate(startAt) : String(startAt.getDate());
 }
 
 function WeekBar({ week, label, scaleMinutes, isHighlighted }) {

@@ -1,5 +1,6 @@
 import moment from "moment";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { formatWeekday } from "@/helpers/dates";
 import { formatCount } from "@/helpers/format";
 import { formatDay } from "@/helpers/lessonTimes";
 import { colors, PRESSED_OPACITY, radii, spacing } from "@/theme";
@@ -13,7 +14,7 @@ const NARROW_COLUMN_COUNT = 5;
 function WeekdayName({ day, color }) {
   return (
     <Text variant="captionBold" color={color} align="center" maxFontSizeMultiplier={1.3}>
-      {moment(day).format("ddd")}
+      {formatWeekday(day)}
     </Text>
   );
 }

@@ -19,10 +19,10 @@ import { Button } from "../Button";
 import { Card } from "../Card";
 import { EmptyState } from "../EmptyState";
 import { ErrorState } from "../ErrorState";
+import { IconLine } from "../IconLine";
 import { Skeleton, SkeletonBlock } from "../Skeleton";
 import { Text } from "../Text";
 import { DayGrid } from "./DayGrid";
-import { IconLine } from "./IconLine";
 import { TimeZoneCaption } from "./TimeZoneCaption";
 import { useToday } from "./useToday";
 

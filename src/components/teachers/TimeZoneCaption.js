@@ -6,7 +6,7 @@ import { Text } from "../Text";
 export function TimeZoneCaption({ date, ...textProps }) {
   return (
     <Text variant="caption" color={colors.textSecondary} {...textProps}>
-      {`Times in ${describeTimeZone(date)}`}
+      {`Shown in ${describeTimeZone(date)}`}
     </Text>
   );
 }

@@ -3,6 +3,7 @@ import moment from "moment";
 import { StyleSheet, View } from "react-native";
 import { useAddSlotMutation } from "@/api/teachingApi";
 import { getBookingErrorMessage } from "@/helpers/bookingErrors";
+import { formatWeekdayAndDate } from "@/helpers/dates";
 import {
   combineDayAndTime,
   describeTimeZone,
@@ -15,9 +16,9 @@ import { useServices } from "@/hooks/useServices";
 import { spacing } from "@/theme";
 import { BottomSheet } from "../BottomSheet";
 import { Button } from "../Button";
+import { IconLine } from "../IconLine";
 import { MenuList } from "../MenuList";
 import { Notice } from "../Notice";
-import { IconLine } from "../teachers/IconLine";
 import { Text } from "../Text";
 
 function PickerRow({ label, valueText, ...pickerProps }) {
@@ -76,7 +77,7 @@ export function AddSlotSheet({ initialStartAt, onAdded, onClose }) {
           label="Date"
           mode="date"
           value={startAt}
-          valueText={moment(startAt).format("ddd D MMM YYYY")}
+          valueText={formatWeekdayAndDate(startAt)}
           minimumDate={moment(clock.getNow()).startOf("day").toDate()}
           onChange={(date) => changeStart(date, startAt)}
         />

@@ -1,7 +1,7 @@
-import moment from "moment";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useGetOwnSlotsQuery } from "@/api/teachingApi";
+import { formatShortDate } from "@/helpers/dates";
 import {
   addDays,
   CALENDAR_DAY_COUNT,
@@ -12,8 +12,8 @@ import {
 import { useRefetchWhileVisible } from "@/hooks/useRefetchWhileVisible";
 import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
-import { colors, radii, spacing } from "@/theme";
-import { DetailRow } from "../account/DetailRow";
+import { radii, spacing } from "@/theme";
+import { DetailRow } from "../DetailRow";
 import { StaleListNotice } from "../bookings/StaleListNotice";
 import { Button } from "../Button";
 import { Card } from "../Card";
@@ -35,15 +35,14 @@ function CalendarPager({ days, isFirstPage, onSelect }) {
     <View style={styles.row}>
       <View style={styles.title}>
         <Text role="heading" variant="section" maxFontSizeMultiplier={1.4}>
-          {[firstDay, days.at(-1)].map((day) => moment(day).format("D MMM")).join(" – ")}
+          {`${formatShortDate(firstDay)} – ${formatShortDate(days.at(-1))}`}
         </Text>
         <TimeZoneCaption date={firstDay} maxFontSizeMultiplier={1.4} />
       </View>
       <IconButton
         icon="chevron-back"
         label="Previous two weeks"
-        color={isFirstPage ? colors.borderStrong : undefined}
-        disabled={isFirstPage}
+        isDisabled={isFirstPage}
         onPress={() => onSelect(addDays(firstDay, -CALENDAR_DAY_COUNT))}
       />
       <IconButton

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { IconTile } from "@/components/IconTile";
-import { Text } from "@/components/Text";
 import { colors, spacing } from "@/theme";
+import { IconTile } from "./IconTile";
+import { Text } from "./Text";
 
 /** A row of a MenuList that informs and cannot be pressed. */
 export function DetailRow({ icon, tone, title, description }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "@/theme";
-import { Icon } from "../Icon";
-import { Text } from "../Text";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
 
 /** A short statement after an icon. `tone` is primary, accent, danger or info. */
 export function IconLine({ icon, tone = "primary", children }) {

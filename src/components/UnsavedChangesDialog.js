@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useState } from "react";
-import { Dialog } from "@/components/Dialog";
+import { Dialog } from "./Dialog";
 
 /** Asks before the screen is left while `hasChanges` is true. */
 export function UnsavedChangesDialog({ hasChanges }) {

@@ -1,7 +1,7 @@
-import { EmptyState } from "@/components/EmptyState";
-import { Screen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
 import { useSignIn } from "@/hooks/useSignIn";
+import { EmptyState } from "./EmptyState";
+import { Screen } from "./Screen";
+import { ScreenHeader } from "./ScreenHeader";
 
 /** Stands in for a screen that needs an account. */
 export function SignedOutScreen({ title, message }) {
