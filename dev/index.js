@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import { maybeCompleteAuthSession } from "expo-web-browser";
 import { createRoot } from "@/createRoot";
 import { createPreviewServices } from "./createPreviewServices";
 
@@ -7,6 +8,11 @@ import { createPreviewServices } from "./createPreviewServices";
 const apiBaseUrl =
   globalThis.YANZHU_API_URL ?? `http://localhost:${process.env.EXPO_PUBLIC_API_PORT ?? 3000}`;
 
-createPreviewServices({ apiBaseUrl }).then((services) =>
-  registerRootComponent(createRoot(services)),
-);
+// Sign-in runs in a popup, which is redirected here, hands its URL to the opener, and is closed.
+const isSignInPopup = maybeCompleteAuthSession().type === "success";
+
+if (!isSignInPopup) {
+  createPreviewServices({ apiBaseUrl }).then((services) =>
+    registerRootComponent(createRoot(services)),
+  );
+}
