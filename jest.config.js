@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 const UNTRANSPILED_PACKAGES = [
   "react-native",
   "@react-native",
@@ -32,6 +34,8 @@ function createProject(platform, overrides) {
 
 export default {
   testTimeout: 60_000,
+  // The default, one worker less than the cores, would leave a 2-core machine with one.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     createProject("ios"),
     // Only screens, components, hooks and adapters can differ between the platforms.
