@@ -11,6 +11,22 @@ const LAYER_ZONES = [
   },
 ];
 
+// Check that React Native or Expo provides a browser global before adding it here.
+const NATIVE_GLOBALS = [
+  "AbortController",
+  "clearInterval",
+  "clearTimeout",
+  "console",
+  "performance",
+  "setInterval",
+  "setTimeout",
+  "URL",
+  "URLSearchParams",
+];
+const UNAVAILABLE_GLOBALS = [...Object.keys(globals.browser), "Buffer"]
+  .filter((name) => !NATIVE_GLOBALS.includes(name))
+  .map((name) => ({ name, message: "It is not listed in NATIVE_GLOBALS, so Hermes may lack it." }));
+
 export default defineConfig([
   { ignores: ["server/", "**/dist/", "**/.expo/", "android/", "ios/", "src/api/schema.d.ts"] },
   expoConfig,
@@ -24,11 +40,7 @@ export default defineConfig([
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones: LAYER_ZONES }],
-      // Hermes and React Native lack these browser APIs.
-      "no-restricted-globals": [
-        "error",
-        ...["window", "document", "localStorage", "navigator", "location", "crypto", "Buffer"],
-      ],
+      "no-restricted-globals": ["error", ...UNAVAILABLE_GLOBALS],
       "no-restricted-imports": [
         "error",
         {

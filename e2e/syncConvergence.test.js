@@ -55,7 +55,7 @@ function createData(type, year, editNumber) {
 function createNetwork() {
   const arrivals = new Map();
 
-  async function deliver(deviceIndex, { url, method, params, headers, data }) {
+  async function deliverRequest(deviceIndex, { url, method, params, headers, data }) {
     const response = await app.inject({ url, method, query: params, headers, payload: data });
     const { statusCode: status } = response;
     if (status !== 200)
@@ -66,7 +66,7 @@ function createNetwork() {
     return { data: response.json() };
   }
 
-  return { arrivals, lateDeliveries: [], deliver };
+  return { arrivals, lateDeliveries: [], deliverRequest };
 }
 
 async function createDevice(network, user, deviceIndex) {
@@ -84,30 +84,35 @@ async function createDevice(network, user, deviceIndex) {
     });
   }
 
-  async function request(config) {
+  async function sendRequest(config) {
     const { fault = "none", edit } = device.scriptedRequests.shift() ?? {};
-    const deliver = () => network.deliver(deviceIndex, config).catch(() => {});
+    const deliverRequest = () => network.deliverRequest(deviceIndex, config).catch(() => {});
     if (edit) await editRecord(edit);
-    if (fault === "none") return network.deliver(deviceIndex, config);
-    if (fault === "lostResponse") await deliver();
-    if (fault === "lateRequest" && config.method === "PUT") network.lateDeliveries.push(deliver);
+    if (fault === "none") return network.deliverRequest(deviceIndex, config);
+    if (fault === "lostResponse") await deliverRequest();
+    if (fault === "lateRequest" && config.method === "PUT")
+      network.lateDeliveries.push(deliverRequest);
     throw new Error("Network Error");
   }
 
-  device.client = await createSyncClient(app, { user, httpClient: { request }, batchSize: 2 });
+  device.client = await createSyncClient(app, {
+    user,
+    httpClient: { request: sendRequest },
+    batchSize: 2,
+  });
   return device;
 }
 
 async function deliverLateRequests(network) {
-  for (const deliver of network.lateDeliveries.splice(0)) await deliver();
+  for (const deliverRequest of network.lateDeliveries.splice(0)) await deliverRequest();
 }
 
 async function runStep(network, device, { edits, requests, event }) {
   for (const edit of edits) await device.editRecord(edit);
   device.scriptedRequests = [...requests];
-  await device.client.synchronize();
+  await device.client.synchronizeRecords();
   device.scriptedRequests = [];
-  if (event === "restart") await device.client.restart();
+  if (event === "restart") await device.client.restartApp();
   if (event === "tokenExpiry") app.clock.advanceBy(ACCESS_TOKEN_LIFETIME_MS);
   if (event === "lateDelivery") await deliverLateRequests(network);
 }
@@ -127,12 +132,12 @@ async function checkConvergence(steps) {
   const devices = [await createDevice(network, user, 0), await createDevice(network, user, 1)];
 
   for (const step of steps) await runStep(network, devices[step.deviceIndex], step);
-  for (const device of devices) await device.client.synchronize();
+  for (const device of devices) await device.client.synchronizeRecords();
   await deliverLateRequests(network);
 
   const arrivals = [...network.arrivals.values()];
   for (const [index, { client, writes }] of devices.entries()) {
-    assert.equal((await client.synchronize()).error, null);
+    assert.equal((await client.synchronizeRecords()).error, null);
     const ownArrivals = arrivals.filter(({ deviceIndex }) => deviceIndex === index);
     assert.deepEqual(
       ownArrivals.map(({ write }) => write),

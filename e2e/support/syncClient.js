@@ -6,14 +6,14 @@ import { createMemoryDatabase } from "../../test/fakes/database.js";
 
 /**
  * Runs the app's session client, sync engine and SQLite in Node, signed in to `app` as `user`.
- * `restart()` drops everything except the database and the secure storage.
+ * `restartApp()` drops everything except the database and the secure storage.
  */
 export async function createSyncClient(app, { user, httpClient, batchSize }) {
   const database = await createMemoryDatabase();
   const { secureStorage } = createFakeAccountServices();
-  const client = { database, restart };
+  const client = { database, restartApp };
 
-  async function restart() {
+  async function restartApp() {
     const sessionClient = createSessionClient({
       httpClient,
       secureStorage,
@@ -21,13 +21,13 @@ export async function createSyncClient(app, { user, httpClient, batchSize }) {
     });
     const { sendUserRequest } = sessionClient;
     const syncEngine = createSyncEngine({ database, sendUserRequest, batchSize });
-    client.synchronize = () => syncEngine.synchronize(user.id);
+    client.synchronizeRecords = () => syncEngine.synchronizeUser(user.id);
     await sessionClient.restoreSession();
     return sessionClient;
   }
 
   const { response, codeVerifier } = await submitSignIn(app, user);
   const code = new URL(response.headers.location).searchParams.get("code");
-  await (await restart()).startSession({ code, codeVerifier, redirectUri: "yanzhu://oauth" });
+  await (await restartApp()).startSession({ code, codeVerifier, redirectUri: "yanzhu://oauth" });
   return client;
 }

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import { createFakeServices } from "@test/createFakeServices";
-import { advanceTime, renderScreen } from "@test/renderScreen";
+import { pressControl } from "@test/interactions";
+import { renderScreen } from "@test/renderScreen";
 import { upsertRecord } from "@/database/recordsRepository";
 import { HistoryScreen } from "./HistoryScreen";
 
@@ -18,11 +19,6 @@ async function renderHistory(sessions) {
     });
   }
   await renderScreen(HistoryScreen, { services });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
 }
 
 test("shows the empty state when only another user has practised", async () => {
@@ -47,7 +43,7 @@ test("sums minutes by week and by score", async () => {
 test("pages back to earlier weeks", async () => {
   await renderHistory([{ ...JASMINE, startedAt: new Date(2026, 10, 10), durationSec: 600 }]);
 
-  await pressButton("Earlier weeks");
+  await pressControl("Earlier weeks");
 
   expect(screen.getByLabelText("Week of 9 November: 10 minutes")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Earlier weeks" })).toBeDisabled();
@@ -56,7 +52,7 @@ test("pages back to earlier weeks", async () => {
 test("lists a score's sessions", async () => {
   await renderHistory([{ ...JASMINE, startedAt: new Date(2027, 0, 5, 18, 30), durationSec: 600 }]);
 
-  await pressButton(/^Jasmine Flower/);
+  await pressControl(/^Jasmine Flower/);
 
   expect(screen.getByText("10 min at 60 BPM")).toBeOnTheScreen();
   expect(screen.getByText("Tue 5 Jan 2027, 18:30")).toBeOnTheScreen();

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 import { saveRecord } from "@/store/recordsSlice";
 import { FakeApiError } from "@test/fakes/server";
 import { createLesson, createLessonServices, LESSONS, serveLessons } from "@test/fixtures/lessons";
+import { pressControl } from "@test/interactions";
 import { advanceTime, renderScreen } from "@test/renderScreen";
 import { LearnScreen } from "./LearnScreen";
 
@@ -12,11 +13,6 @@ beforeEach(async () => {
 
 function renderLearnScreen() {
   return renderScreen(LearnScreen, { route: "learn", services });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
 }
 
 async function renderWithLearnedLessons(ids) {
@@ -37,7 +33,7 @@ test("groups the lessons by category", async () => {
 test("opens a lesson from its row", async () => {
   await renderLearnScreen();
 
-  await pressButton("Thumb in, 劈 Pī");
+  await pressControl("Thumb in, 劈 Pī");
 
   expect(screen).toHavePathname("/lessons/pi");
 });
@@ -53,7 +49,7 @@ test("ticks a learned lesson and counts it in its category", async () => {
 test("suggests the first lesson in teaching order that is not learned", async () => {
   await renderWithLearnedLessons(["tuo"]);
 
-  await pressButton("Start lesson");
+  await pressControl("Start lesson");
 
   expect(screen).toHavePathname("/lessons/chan-yin");
 });
@@ -61,7 +57,7 @@ test("suggests the first lesson in teaching order that is not learned", async ()
 test("suggests the scores when every lesson is learned", async () => {
   await renderWithLearnedLessons(["tuo", "chan-yin", "pi"]);
 
-  await pressButton("Browse scores");
+  await pressControl("Browse scores");
 
   expect(screen).toHavePathname("/");
 });
@@ -85,7 +81,7 @@ test("offers a retry on a first launch without a connection", async () => {
   expect(screen.getByText("Connect to get the lessons")).toBeOnTheScreen();
 
   services.server.isReachable = true;
-  await pressButton("Try again");
+  await pressControl("Try again");
 
   expect(screen.getByText("Vibrato")).toBeOnTheScreen();
 });
@@ -127,7 +123,7 @@ test("resumes an interrupted download with the missing images only", async () =>
   await renderLearnScreen();
   services.files.beforeDownload = jest.fn();
 
-  await pressButton("Try saving again");
+  await pressControl("Try saving again");
 
   expect(services.files.beforeDownload).toHaveBeenCalledTimes(1);
   expect(screen.getByText("All lessons are saved for offline")).toBeOnTheScreen();

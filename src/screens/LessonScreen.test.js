@@ -3,6 +3,7 @@ import { listRecords } from "@/database/recordsRepository";
 import { setDownloads, setSummaries } from "@/store/savedScoresSlice";
 import { createLessonServices, LESSONS, serveLessons } from "@test/fixtures/lessons";
 import { createScore } from "@test/fixtures/scores";
+import { pressControl } from "@test/interactions";
 import { advanceTime, renderScreen } from "@test/renderScreen";
 import { LessonScreen } from "./LessonScreen";
 
@@ -23,11 +24,6 @@ async function renderLesson(id = "tuo") {
   if (pager) fireEvent(pager, "layout", { nativeEvent: { layout: { width: PAGE_WIDTH } } });
   await advanceTime();
   return view;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
 }
 
 function scrollToPage(pageIndex) {
@@ -57,11 +53,11 @@ test("names the technique in English, Chinese and pinyin", async () => {
 test("moves between steps with the buttons", async () => {
   await renderLesson();
 
-  await pressButton("Next step");
+  await pressControl("Next step");
   expect(screen.getByText("Caption 2")).toBeOnTheScreen();
   expect(screen.queryByText("Caption 1")).toBeNull();
 
-  await pressButton("Previous step");
+  await pressControl("Previous step");
   expect(screen.getByText("Step 1 of 4")).toBeOnTheScreen();
 });
 
@@ -76,7 +72,7 @@ test("moves to a step with a swipe", async () => {
 
 test("keeps the chosen step while the pager scrolls to it", async () => {
   await renderLesson();
-  await pressButton("Next step");
+  await pressControl("Next step");
 
   scrollToPage(0.1);
 
@@ -87,7 +83,7 @@ test("leads from the last step to the next lesson", async () => {
   await renderLesson();
   scrollToPage(3);
 
-  await pressButton("Next lesson");
+  await pressControl("Next lesson");
 
   expect(screen).toHavePathname("/lessons/chan-yin");
   expect(screen.getByText("Step 1 of 4")).toBeOnTheScreen();
@@ -96,18 +92,18 @@ test("leads from the last step to the next lesson", async () => {
 test("stores and removes a guest's progress", async () => {
   await renderLesson();
 
-  await pressButton("Mark as learned");
+  await pressControl("Mark as learned");
   expect(await listGuestProgress()).toMatchObject([{ id: "tuo", learnedAt: expect.any(String) }]);
 
-  await pressButton("Learned. Mark as not learned");
+  await pressControl("Learned. Mark as not learned");
   expect(await listGuestProgress()).toEqual([]);
 });
 
 test("plays and stops the example", async () => {
   await renderLesson();
 
-  await pressButton("Hear it");
-  await pressButton("Stop");
+  await pressControl("Hear it");
+  await pressControl("Stop");
 
   expect(screen.getByRole("button", { name: "Hear it" })).toBeOnTheScreen();
 });
@@ -191,7 +187,7 @@ test("links to the downloaded scores that use the technique when offline", async
 test("leads from an unknown lesson to the Learn tab", async () => {
   await renderLesson("strum");
 
-  await pressButton("See all lessons");
+  await pressControl("See all lessons");
 
   expect(screen).toHavePathname("/learn");
 });

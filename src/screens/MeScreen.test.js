@@ -1,14 +1,10 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import { createFakeServices } from "@test/createFakeServices";
 import { serveAccount } from "@test/fixtures/accounts";
-import { advanceTime, renderScreen } from "@test/renderScreen";
+import { pressControl } from "@test/interactions";
+import { renderScreen } from "@test/renderScreen";
 import { upsertRecord } from "@/database/recordsRepository";
 import { MeScreen } from "./MeScreen";
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
 
 async function renderWithGuestFavourite() {
   const services = await createFakeServices();
@@ -21,7 +17,7 @@ async function renderWithGuestFavourite() {
 test("shows the account, with the guest's favourite, after sign-in", async () => {
   await renderWithGuestFavourite();
 
-  await pressButton("Sign in");
+  await pressControl("Sign in");
 
   expect(screen.getByRole("button", { name: "Backup, Up to date" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Favourites, 1" })).toBeOnTheScreen();
@@ -29,10 +25,10 @@ test("shows the account, with the guest's favourite, after sign-in", async () =>
 
 test("hides the account's records after sign-out", async () => {
   await renderWithGuestFavourite();
-  await pressButton("Sign in");
+  await pressControl("Sign in");
 
-  await pressButton("Sign out");
-  await pressButton("Yes, sign out");
+  await pressControl("Sign out");
+  await pressControl("Yes, sign out");
 
   expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Favourites" })).toBeOnTheScreen();
@@ -41,9 +37,9 @@ test("hides the account's records after sign-out", async () => {
 test("lists a rejected write under Backup", async () => {
   const account = await renderWithGuestFavourite();
   account.rejectedIds = ["a"];
-  await pressButton("Sign in");
+  await pressControl("Sign in");
 
-  await pressButton("Backup, 1 change couldn’t be backed up");
+  await pressControl("Backup, 1 change couldn’t be backed up");
 
   expect(screen.getByText("Favourite")).toBeOnTheScreen();
 });

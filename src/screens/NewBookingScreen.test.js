@@ -1,60 +1,51 @@
+import { router } from "expo-router";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { spellThreeDigitNumber } from "@/helpers/numberWords";
+import {
+  HELD,
+  loadPage,
+  navigateToCheckout,
+  PAY_ROUTE,
+  RELEASED,
+  RETURN_URL,
+  serveCheckout,
+} from "@test/checkoutScreen";
 import { createFakeServices } from "@test/createFakeServices";
 import { setDeviceTime } from "@test/deviceTime";
 import { refuseRoute } from "@test/fixtures/accounts";
 import {
   CHILD,
   createBooking,
-  createTeacher,
   getInstantIn,
   HOUR_MS,
   LEARNER,
   serveBooking,
 } from "@test/fixtures/bookings";
 import { fillField, pressControl } from "@test/interactions";
-import { advanceTime, renderScreen } from "@test/renderScreen";
-import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
-import { spellThreeDigitNumber } from "@/helpers/numberWords";
-import { NewBookingScreen } from "./NewBookingScreen";
+import { advanceTime } from "@test/renderScreen";
 
-const RETURN_URL = "https://api.test/payments/return";
 const HOLD_ROUTE = "POST /bookings";
-const PAY_ROUTE = "POST /bookings/:id/pay";
 const RELEASE_ROUTE = "POST /bookings/:id/release";
 const NOTE_LABEL = "Note for your teacher (optional)";
 const POLL_MS = 2200;
-const HELD = { state: "pending_payment", paymentStatus: "not_started" };
 const PAID = { state: "confirmed", paymentStatus: "paid" };
-const RELEASED = { state: "payment_failed", failureReason: "abandoned", paymentStatus: "expired" };
 
 let server;
 let booking;
 
 beforeEach(() => setDeviceTime("Europe/London", "2027-03-20T12:00:00Z"));
 
-async function openCheckout({ user = LEARNER, bookingFields, setRoutes, ...serverOptions } = {}) {
+async function openCheckout({ user = LEARNER, setRoutes, ...options } = {}) {
   const services = await createFakeServices();
   server = services.server;
-  booking = createBooking({ ...HELD, learnerId: user.id, ...bookingFields });
-  serveBooking(server, booking, { changesByAction: { release: RELEASED }, ...serverOptions });
-  server.setRoute("GET /teachers/:id", () => createTeacher());
-  server.setRoute(PAY_ROUTE, () => ({ paymentUrl: "https://pay.test/1", returnUrl: RETURN_URL }));
+  booking = serveCheckout(server, { user, ...options });
   setRoutes?.();
-  await renderScreen(NewBookingScreen, { route: "bookings/new", url: "/", services, user });
-  const params = { teacherId: "teacher-1", slotId: "slot-1", startAt: booking.startAt };
-  act(() => router.push({ pathname: "/bookings/new", params }));
-  await advanceTime();
-  await advanceTime();
+  await navigateToCheckout({ services, user, booking });
 }
 
 async function openPaymentPage(options) {
   await openCheckout(options);
   await pressControl("Pay");
-}
-
-async function loadPage(url, eventName = "pageLoad") {
-  fireEvent(screen.getByLabelText("Payment page"), eventName, url);
-  await advanceTime();
 }
 
 async function updateBooking(changes) {

@@ -36,7 +36,7 @@ export function ScoresScreen() {
 
   async function refreshList() {
     setIsRefreshing(true);
-    await results.reload();
+    await results.reloadScores();
     setIsRefreshing(false);
   }
 
@@ -53,7 +53,7 @@ export function ScoresScreen() {
   function renderEmptyList() {
     if (results.status === "loading") return <ScoreListSkeleton />;
     if (results.status === "error")
-      return <ErrorState error={results.error} onRetry={results.reload} />;
+      return <ErrorState error={results.error} onRetry={results.reloadScores} />;
     return (
       <NoScoresState
         isOffline={results.status === "offline"}

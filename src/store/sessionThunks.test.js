@@ -32,7 +32,7 @@ test("restores the session after a restart without the network", async () => {
   const app = await createSignedInStore();
   app.server.isReachable = false;
 
-  await app.restart();
+  await app.restartApp();
 
   expect(app.select(selectUser)).toEqual(app.account.user);
 });
@@ -68,11 +68,11 @@ test("drops a duplicate preset after a restart when the first sync failed", asyn
   await app.dispatch(saveRecord({ type, id: "guest", data }));
   refuseRoute(app.server, "PUT /me/records", 500, "internal_error");
   await app.signIn();
-  await app.restart();
+  await app.restartApp();
   const account = serveAccount(app.server);
   account.changes = [{ type, id: "account", data }];
 
-  await app.synchronize();
+  await app.synchronizeRecords();
 
   expect(app.listRecordIds(type)).toEqual(["account"]);
   expect(account.uploads.at(-1)).toMatchObject({ id: "guest", data: null });
@@ -94,7 +94,7 @@ test("starts as a guest after a reinstall that kept the keychain", async () => {
   const app = await createSignedInStore();
   app.services.database = await createMemoryDatabase();
 
-  await app.restart();
+  await app.restartApp();
   await jest.advanceTimersByTimeAsync(0);
 
   expect(app.select(selectUser)).toBeNull();
@@ -106,7 +106,7 @@ test("shares one refresh between concurrent requests", async () => {
   app.account.expireAccessTokens();
 
   const [isSynced] = await Promise.all([
-    app.synchronize(),
+    app.synchronizeRecords(),
     app.dispatch(refreshProfile()),
     app.dispatch(refreshProfile()),
   ]);
@@ -126,7 +126,7 @@ test.each([
   app.account.expireAccessTokens();
   refuseRoute(app.server, "POST /auth/refresh", status, code);
 
-  await app.synchronize();
+  await app.synchronizeRecords();
 
   expect(app.select(selectUser)).not.toBeNull();
   expect(app.store.getState().sync).toMatchObject({ pendingCount: 1, rejectedWrites: [] });
@@ -138,7 +138,7 @@ test("signs out and keeps the records when the refresh token is rejected", async
   app.account.expireAccessTokens();
   refuseRoute(app.server, "POST /auth/refresh", 400, "invalid_grant");
 
-  await app.synchronize();
+  await app.synchronizeRecords();
   const signedOutState = [app.select(selectUser), app.listRecordIds()];
   await app.signIn();
 
@@ -153,7 +153,7 @@ test("erases the records when the account was deleted elsewhere", async () => {
   app.account.deletedUserIds = [app.account.user.id];
   refuseRoute(app.server, "POST /auth/refresh", 400, "invalid_grant");
 
-  await app.synchronize();
+  await app.synchronizeRecords();
 
   expect(await countRecords(app)).toBe(0);
   expect(await app.services.secureStorage.getItem("session")).toBeNull();
@@ -167,8 +167,8 @@ test("does not store the tokens of a refresh that ends after sign-out", async ()
     return { access_token: "late", refresh_token: "late" };
   });
 
-  await app.synchronize();
-  await app.restart();
+  await app.synchronizeRecords();
+  await app.restartApp();
 
   expect(app.select(selectUser)).toBeNull();
 });
@@ -177,7 +177,7 @@ test("revokes the refresh token of an offline sign-out once connected", async ()
   const app = await createSignedInStore();
   app.server.isReachable = false;
   await app.dispatch(signOut());
-  await app.restart();
+  await app.restartApp();
   app.server.isReachable = true;
   app.server.requests.length = 0;
 
@@ -200,7 +200,7 @@ test("does not restore a session whose slow storage write overlaps sign-out", as
 
   app.dispatch(signOut());
   await jest.advanceTimersByTimeAsync(200);
-  await app.restart();
+  await app.restartApp();
 
   expect(app.select(selectUser)).toBeNull();
 });

@@ -19,7 +19,7 @@ test("stops a running sync when another account signs in", async () => {
   await app.addFavourite("first");
   let respond;
   app.server.setRoute("PUT /me/records", () => new Promise((resolve) => (respond = resolve)));
-  const firstSync = app.synchronize();
+  const firstSync = app.synchronizeRecords();
   await app.addFavourite("second");
   await switchAccount(app, "user-2");
 

@@ -48,7 +48,7 @@ export function synchronizeRecords() {
     dispatch(updateStatusOf(userId, { isSyncing: true }));
     let lastOutcome;
     try {
-      const { changeCount, error } = await syncEngine.synchronize(userId);
+      const { changeCount, error } = await syncEngine.synchronizeUser(userId);
       if (changeCount > 0) await dispatch(loadRecords());
       await dispatch(loadQueueStatus());
       lastOutcome = error ? "failure" : "success";

@@ -15,7 +15,7 @@ async function createStoreWithRejection() {
   app.account.rejectedIds = ["invalid"];
   await app.addFavourite("invalid");
   await app.addFavourite("valid");
-  await app.synchronize();
+  await app.synchronizeRecords();
   app.account.rejectedIds = [];
   return app;
 }
@@ -27,7 +27,7 @@ test("stores neither the record nor its queue entry when one of them fails", asy
   );
 
   expect(await app.addFavourite("a")).toBe(false);
-  await app.restart();
+  await app.restartApp();
   expect(app.listRecordIds()).toEqual([]);
 });
 
@@ -37,8 +37,8 @@ test("replays the queue in order after a restart", async () => {
   await app.addFavourite("a");
   await app.dispatch(removeRecord({ type: "favourite", id: "b" }));
 
-  await app.restart();
-  await app.synchronize();
+  await app.restartApp();
+  await app.synchronizeRecords();
 
   expect(app.account.uploads.map(({ id, data }) => [id, data])).toEqual([
     ["b", FAVOURITE_DATA],
@@ -64,7 +64,7 @@ test("isolates the write that makes the server refuse a whole request", async ()
     return { rejections: [] };
   });
 
-  await app.synchronize();
+  await app.synchronizeRecords();
 
   expect(app.listUploadedIds()).toEqual(["a", "b", "c", "d"]);
   expect(listRejectedIds(app)).toEqual(["oversized"]);
@@ -92,7 +92,7 @@ test("forgets a rejected write once a later one replaces it", async () => {
   const app = await createStoreWithRejection();
 
   await app.addFavourite("invalid");
-  await app.synchronize();
+  await app.synchronizeRecords();
 
   expect(listRejectedIds(app)).toEqual([]);
 });

@@ -64,7 +64,7 @@ export function createSyncEngine({ database, sendUserRequest, batchSize = MAX_BA
     return error ? { changeCount: 0, error } : pullChanges(userId);
   }
 
-  async function synchronizeUser(userId) {
+  async function runSynchronization(userId) {
     const { changeCount, error } = await pushThenPull(userId);
     const removalCount = error ? 0 : await removeDuplicatePresets(database, userId);
     if (removalCount === 0) return { changeCount, error };
@@ -73,7 +73,7 @@ export function createSyncEngine({ database, sendUserRequest, batchSize = MAX_BA
 
   return {
     /** Resolves to `{ changeCount, error }`, and rejects when the local database fails. */
-    synchronize: (userId) => enqueueRun(() => synchronizeUser(userId)),
+    synchronizeUser: (userId) => enqueueRun(() => runSynchronization(userId)),
     discardRejectedWrites: (userId) => enqueueRun(() => discardRejectedWrites(database, userId)),
   };
 }

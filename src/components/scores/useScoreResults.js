@@ -45,14 +45,18 @@ export function useScoreResults({ query, filters }) {
   const isAwaitingResults = request.isFetching && !request.currentData;
   const isSlow = useDebouncedValue(isAwaitingResults, SLOW_RESPONSE_MS, false) && isAwaitingResults;
   const savedScores = useSavedScoreResults({ query, filters, isEnabled: isSkipped || isSlow });
-  const reload = () => (isSkipped ? dispatch(probeServer()) : request.refetch());
+  const reloadScores = () => (isSkipped ? dispatch(probeServer()) : request.refetch());
 
-  if (!isOnline) return { status: "offline", scores: savedScores, reload };
-  if (isSavedOnly) return { status: "ready", scores: savedScores, reload };
+  if (!isOnline) return { status: "offline", scores: savedScores, reloadScores };
+  if (isSavedOnly) return { status: "ready", scores: savedScores, reloadScores };
   if (isSlow)
-    return { status: savedScores.length > 0 ? "slow" : "loading", scores: savedScores, reload };
+    return {
+      status: savedScores.length > 0 ? "slow" : "loading",
+      scores: savedScores,
+      reloadScores,
+    };
   if (request.isError && !request.currentData) {
-    return { status: "error", scores: [], error: request.error, reload };
+    return { status: "error", scores: [], error: request.error, reloadScores };
   }
 
   // `data` holds the previous results until the new ones arrive.
@@ -62,7 +66,7 @@ export function useScoreResults({ query, filters }) {
   return {
     status: isAwaitingResults && scores.length === 0 ? "loading" : "ready",
     scores,
-    reload,
+    reloadScores,
     isLoadingMore: request.isFetchingNextPage,
     hasPageError,
     loadMore: canLoadMore ? request.fetchNextPage : undefined,
