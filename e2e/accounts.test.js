@@ -3,6 +3,7 @@ import { after, test } from "node:test";
 import { getMailLinks } from "../server/test/support/pageClient.js";
 import { findAccessibilityViolations } from "./support/accessibility.js";
 import { openTestDevice } from "./support/device.js";
+import { getButton } from "./support/locators.js";
 import { advancePracticeTime } from "./support/practiceTimer.js";
 import {
   createAccount,
@@ -15,8 +16,6 @@ import { startStack } from "./support/stack.js";
 
 const stack = await startStack();
 after(stack.stopStack);
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 async function addFavourites(page, count) {
   const removeButtons = page.getByRole("button", { name: /^Remove .* from favourites/ });

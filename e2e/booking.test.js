@@ -7,7 +7,6 @@ import {
   bookSlot,
   chooseFirstSlot,
   createTeacher,
-  findButton,
   findPaymentPage,
   getInstantInHours,
   listBookings,
@@ -16,6 +15,7 @@ import {
   submitPaymentPage,
 } from "./support/bookings.js";
 import { openTestDevice } from "./support/device.js";
+import { getButton } from "./support/locators.js";
 import { createAccount, signInFromScreen } from "./support/signIn.js";
 import { startStack } from "./support/stack.js";
 
@@ -47,7 +47,7 @@ test("acceptance check 8: a paid booking is confirmed, and its slot is no longer
   await page.getByLabel("Note for your teacher").fill("Grade 3, please");
   assert.deepEqual(await findAccessibilityViolations(page), []);
 
-  await findButton(page, "Pay").dblclick();
+  await getButton(page, "Pay").dblclick();
   await submitPaymentPage(page);
 
   await page.getByText("You’re booked!").waitFor();
@@ -67,7 +67,7 @@ test("acceptance check 9: a cancellation 12 hours before is refused and changes 
   await bookSlot(stack, learner, await addSlot(await createTeacher(stack), getInstantInHours(12)));
   const { page } = await openSignedIn(t, learner);
 
-  await findButton(page, "Cancel").click();
+  await getButton(page, "Cancel").click();
 
   await page.getByText("Lessons can be cancelled until 24 hours before they start").waitFor();
   const [{ state, refundStatus }] = await listBookings(learner);
@@ -78,10 +78,10 @@ test("acceptance check 10: a wrong answer at the parental gate blocks the paymen
   const learnerProfile = { birthYear: new Date().getFullYear() - 10 };
   const { page, teacher, slot, learner } = await openCheckout(t, { learnerProfile });
 
-  await findButton(page, "Pay").click();
+  await getButton(page, "Pay").click();
   const firstChallenge = await page.getByText(/hundred/).textContent();
   await page.getByLabel("Type this number in digits").fill("12");
-  await findButton(page, "Continue").click();
+  await getButton(page, "Continue").click();
 
   await page.getByText("That’s not right").waitFor();
   assert.notEqual(await page.getByText(/hundred/).textContent(), firstChallenge);
@@ -95,14 +95,14 @@ test("acceptance check 11: a slot at 10:30 is refused beside one at 10:00", asyn
   const day = getInstantInHours(48).toISOString().slice(0, 10);
   const slot = await addSlot(teacher, `${day}T10:00:00+08:00`);
   const { page } = await openSignedIn(t, teacher, { timezoneId: "Asia/Shanghai" });
-  await findButton(page, "See the lessons you teach").click();
-  await findButton(page, "Add a slot").waitFor();
+  await getButton(page, "See the lessons you teach").click();
+  await getButton(page, "Add a slot").waitFor();
   assert.deepEqual(await findAccessibilityViolations(page), []);
 
-  await findButton(page, "Add a slot").click();
+  await getButton(page, "Add a slot").click();
   await page.getByLabel("Date", { exact: true }).fill(day);
   await page.getByLabel("Start time").fill("10:30");
-  await findButton(page, "Add slot").click();
+  await getButton(page, "Add slot").click();
 
   await page.getByText("This time overlaps another of your slots").waitFor();
   assert.deepEqual(await listOpenSlotIds(stack, teacher), [slot.id]);
@@ -110,22 +110,22 @@ test("acceptance check 11: a slot at 10:30 is refused beside one at 10:00", asyn
 
 test("leaving reopens the slot, and abandoning a payment never confirms the next hold", async (t) => {
   const { page, teacher, learner } = await openCheckout(t);
-  await findButton(page, "Pay").click();
+  await getButton(page, "Pay").click();
   await findPaymentPage(page).getByRole("link", { name: "Cancel payment" }).click();
-  await findButton(page, "Choose another time").click();
+  await getButton(page, "Choose another time").click();
 
   await chooseFirstSlot(page);
   await page.getByRole("timer").waitFor();
   const states = (await listBookings(learner)).map(({ state }) => state);
   assert.deepEqual(states, ["pending_payment"]);
-  await findButton(page, "Back").last().click();
+  await getButton(page, "Back").last().click();
 
   await waitUntil(async () => (await listOpenSlotIds(stack, teacher)).length === 1);
 });
 
 test("an app that was killed during a payment finds its booking again", async (t) => {
   const { page, openApp, learner } = await openCheckout(t);
-  await findButton(page, "Pay").click();
+  await getButton(page, "Pay").click();
   await findPaymentPage(page).getByLabel("Payment succeeds").waitFor();
 
   await openApp("/");

@@ -2,13 +2,12 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { findAccessibilityViolations } from "./support/accessibility.js";
 import { openTestDevice } from "./support/device.js";
+import { getButton } from "./support/locators.js";
 import { advancePracticeTime } from "./support/practiceTimer.js";
 import { startStack } from "./support/stack.js";
 
 const stack = await startStack();
 after(stack.stopStack);
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 /** Waits until the cursor covers the bar named `barName`, and the bar is inside the viewport. */
 function waitForCursorAt(page, barName) {

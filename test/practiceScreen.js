@@ -19,11 +19,6 @@ export const buildScore = (barCount) =>
     playback: buildPlayback({ bars: Array(barCount).fill({ beatCount: 2 }) }),
   });
 
-export async function pressControl(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 export async function layOutScore() {
   const viewport = screen.queryByTestId("score-viewport");
   if (viewport) fireEvent(viewport, "layout", { nativeEvent: { layout: VIEWPORT } });

@@ -3,11 +3,11 @@ import {
   chooseFirstSlot,
   createTeacher,
   expireHolds,
-  findButton,
   findPaymentPage,
   holdSlot,
   submitPaymentPage,
 } from "../support/bookings.js";
+import { getButton } from "../support/locators.js";
 import { ACCOUNTS, createAccount, signIn } from "../support/signIn.js";
 
 async function captureTeachers(stack, { page, context, openApp, captureScreen, setAirplaneMode }) {
@@ -62,35 +62,35 @@ async function capturePayment(stack, { page, captureScreen, setServerUnreachable
 
   const isPaymentPageUrl = (url) => url.pathname.startsWith(PAYMENT_PAGE_PATH);
   await context.route(isPaymentPageUrl, (route) => route.abort());
-  await findButton(page, "Pay").click();
+  await getButton(page, "Pay").click();
   await captureAfter("The payment page didn’t load", "booking-payment-error");
   await context.unroute(isPaymentPageUrl);
-  await findButton(page, "Load again").click();
+  await getButton(page, "Load again").click();
   await findPaymentPage(page).getByLabel("Payment fails").waitFor();
   await captureScreen("booking-payment");
-  await findButton(page, "Close payment").click();
+  await getButton(page, "Close payment").click();
   await captureAfter("Stop this payment?", "booking-stop-payment");
   await setServerUnreachable(true);
-  await findButton(page, "Stop payment").click();
+  await getButton(page, "Stop payment").click();
   await captureAfter("isn’t stopped yet", "booking-stopping");
   await setServerUnreachable(false);
-  await findButton(page, "Try again").click();
+  await getButton(page, "Try again").click();
   await captureAfter("Payment stopped", "booking-stopped");
 
-  await findButton(page, "Try again").click();
-  await findButton(page, "Pay").click();
+  await getButton(page, "Try again").click();
+  await getButton(page, "Pay").click();
   await submitPaymentPage(page, "Payment fails");
   await captureAfter("The payment didn’t go through", "booking-failed");
 
-  await findButton(page, "Try again").click();
-  await findButton(page, "Pay").click();
+  await getButton(page, "Try again").click();
+  await getButton(page, "Pay").click();
   await submitPaymentPage(page, "Bank never answers");
   await captureAfter("Still confirming", "booking-confirming");
   await expireHolds(stack);
   await captureAfter("Time ran out", "booking-timeout");
 
-  await findButton(page, "Try again").click();
-  await findButton(page, "Pay").click();
+  await getButton(page, "Try again").click();
+  await getButton(page, "Pay").click();
   await submitPaymentPage(page);
   await captureAfter("You’re booked!", "booking-success");
 }
@@ -99,9 +99,9 @@ async function captureParentalGate(stack, { page, captureScreen }) {
   await chooseFirstSlot(page);
   await page.getByText("A parent or guardian needs to pay").waitFor();
   await captureScreen("booking-confirm-child");
-  await findButton(page, "Pay").click();
+  await getButton(page, "Pay").click();
   await page.getByLabel("Type this number").fill("12");
-  await findButton(page, "Continue").click();
+  await getButton(page, "Continue").click();
   await page.getByText("That’s not right").waitFor();
   await captureScreen("booking-parental-gate");
 }
@@ -112,7 +112,7 @@ async function captureTakenSlot(stack, { page, context, captureScreen }) {
     await holdSlot(otherLearner, { id: route.request().postDataJSON().slotId });
     await route.continue();
   });
-  await findButton(page, "Back").last().click();
+  await getButton(page, "Back").last().click();
   await chooseFirstSlot(page);
   await page.getByText("This time was just taken").waitFor();
   await captureScreen("booking-taken");

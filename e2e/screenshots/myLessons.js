@@ -6,10 +6,10 @@ import {
   backdateBooking,
   bookSlot,
   createTeacher,
-  findButton,
   getInstantInHours,
   holdSlot,
 } from "../support/bookings.js";
+import { getButton } from "../support/locators.js";
 import { createAccount, signIn } from "../support/signIn.js";
 
 const DEMO_TEACHERS = JSON.parse(
@@ -53,16 +53,16 @@ async function captureLearner(device) {
   await device.setAirplaneMode(true);
   await captureAfter("may be out of date", "my-lessons-offline");
   await device.setAirplaneMode(false);
-  await findButton(page, "Cancel").first().click();
+  await getButton(page, "Cancel").first().click();
   await captureAfter("It’s too late to cancel", "my-lessons-late-cancel");
-  await findButton(page, "OK").click();
-  await findButton(page, "Cancel").last().click();
+  await getButton(page, "OK").click();
+  await getButton(page, "Cancel").last().click();
   await captureAfter("Cancel this lesson?", "my-lessons-cancel");
-  await findButton(page, "Keep lesson").click();
+  await getButton(page, "Keep lesson").click();
   await openTab("Past");
   await page.getByRole("radio", { name: "4 stars" }).click();
   await captureAfter("Your rating", "my-lessons-past");
-  await findButton(page, "Report a problem").first().click();
+  await getButton(page, "Report a problem").first().click();
   await captureAfter("What happened?", "my-lessons-report");
   await openApp("/teachers");
   await captureAfter("Not paid yet", "teachers-pending-booking");
@@ -82,33 +82,33 @@ async function captureTeacher(device) {
     .first()
     .click();
   await captureAfter("Delete this slot?", "teaching-delete-slot");
-  await findButton(page, "Keep slot").click();
-  await findButton(page, "Add a slot").click();
+  await getButton(page, "Keep slot").click();
+  await getButton(page, "Add a slot").click();
   await page
     .getByLabel("Date", { exact: true })
     .fill(getInstantInHours(-24).toISOString().slice(0, 10));
   await page.getByLabel("Start time").fill("10:00");
-  await findButton(page, "Add slot").click();
+  await getButton(page, "Add slot").click();
   await captureAfter("already passed", "teaching-add-slot");
-  await findButton(page, "Close").click();
+  await getButton(page, "Close").click();
   await openTab("Bookings");
   await captureAfter("New booking", "teaching-bookings");
-  await findButton(page, "Cancel").first().click();
-  await findButton(page, "Cancel and refund").click();
+  await getButton(page, "Cancel").first().click();
+  await getButton(page, "Cancel and refund").click();
   await captureAfter("Tell the learner why", "teaching-cancel");
-  await findButton(page, "Close").click();
-  await findButton(page, "Edit teacher profile").click();
+  await getButton(page, "Close").click();
+  await getButton(page, "Edit teacher profile").click();
   await captureAfter("Add a photo", "teaching-profile");
   const [fileChooser] = await Promise.all([
     page.waitForEvent("filechooser"),
-    findButton(page, "Add a photo").click(),
+    getButton(page, "Add a photo").click(),
   ]);
   const buffer = await renderPortrait(DEMO_TEACHERS[1].appearance);
   await fileChooser.setFiles({ name: "photo.png", mimeType: "image/png", buffer });
   await captureAfter("Change photo", "teaching-profile-photo");
   await page.getByLabel("Price for").fill("5000");
   await page.getByText("Photo saved").waitFor({ state: "hidden" });
-  await findButton(page, "Save profile").click();
+  await getButton(page, "Save profile").click();
   await captureAfter("Currency", "teaching-profile-invalid");
 }
 
@@ -125,7 +125,7 @@ export async function captureScreens({ stack, createDevice }) {
   const teacher = await createTeacher(stack);
   const learnerDevice = await createDevice();
   await signIn(learnerDevice, learner);
-  await findButton(learnerDevice.page, "My lessons").click();
+  await getButton(learnerDevice.page, "My lessons").click();
   await createSteps(learnerDevice).captureAfter("No lessons booked", "my-lessons-empty");
   await createLessons(stack, learner, teacher);
   await captureLearner(learnerDevice);

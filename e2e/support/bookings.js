@@ -18,8 +18,6 @@ async function readJson(responsePromise) {
   return response.json();
 }
 
-export const findButton = (page, name) => page.getByRole("button", { name, exact: true });
-
 export const findPaymentPage = (page) => page.frameLocator('iframe[title="Payment page"]');
 
 export async function createTeacher(stack, { displayName = "Lin Yue", ...profile } = {}) {

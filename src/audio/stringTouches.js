@@ -1,6 +1,6 @@
 import { STRING_COUNT } from "./tunings.js";
 
-export const MAX_BEND_SEMITONES = 3;
+const MAX_BEND_SEMITONES = 3;
 
 // A drag sounds a string within this fraction of the string spacing. Being well under 0.5, it lets
 // a finger tremble between two strings without sounding either again.

@@ -18,3 +18,8 @@ export function formatByteSize(byteSize) {
 export function formatCount(count, noun) {
   return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(" · ");
+}

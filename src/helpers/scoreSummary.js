@@ -5,8 +5,3 @@ export function getScoreSummary(score) {
   const { description, source, licence, pages, playback, ...summary } = score;
   return summary;
 }
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(...parts) {
-  return parts.filter(Boolean).join(" · ");
-}

@@ -3,16 +3,12 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Profiler } from "react";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { setAppState } from "@test/appState";
+import { pressControl } from "@test/interactions";
 import { advanceTime, renderScreen } from "@test/renderScreen";
 import { PlayScreen } from "./PlayScreen";
 
 const getButton = (name) => screen.getByRole("button", { name });
 const getBpm = () => screen.getByRole("slider", { name: "Tempo" }).props["aria-valuenow"];
-
-async function pressControl(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 async function startMetronome(ScreenComponent = PlayScreen) {
   const view = await renderScreen(ScreenComponent);

@@ -5,13 +5,13 @@ import { getAnimatedStyle } from "react-native-reanimated";
 import { listRecords } from "@/database/recordsRepository";
 import { setAppState } from "@test/appState";
 import { createScore } from "@test/fixtures/scores";
+import { pressControl } from "@test/interactions";
 import {
   BAR_MS,
   buildScore,
   layOutScore,
   navigateToPractice,
   openPractice,
-  pressControl,
   renderApp,
 } from "@test/practiceScreen";
 import { advanceTime } from "@test/renderScreen";

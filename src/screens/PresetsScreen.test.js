@@ -1,14 +1,10 @@
 import "@test/realReanimated";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { saveRecord } from "@/store/recordsSlice";
+import { pressControl } from "@test/interactions";
 import { advanceTime, renderScreen } from "@test/renderScreen";
 import { PlayScreen } from "./PlayScreen";
 import { PresetsScreen } from "./PresetsScreen";
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
 
 async function renderPreset(fields) {
   const view = await renderScreen(PresetsScreen, {
@@ -24,7 +20,7 @@ async function renderPreset(fields) {
 test("opens the metronome with the chosen preset", async () => {
   await renderPreset();
 
-  await pressButton(/^Use Tremolo/);
+  await pressControl(/^Use Tremolo/);
 
   expect(screen).toHavePathname("/play");
   expect(screen.getByRole("radio", { name: "Tremolo · 96" })).toBeChecked();
@@ -33,7 +29,7 @@ test("opens the metronome with the chosen preset", async () => {
 test("uses the default sound for a preset whose sound this version lacks", async () => {
   await renderPreset({ sound: "cowbell" });
 
-  await pressButton(/^Use Tremolo/);
+  await pressControl(/^Use Tremolo/);
 
   expect(screen.getByRole("radio", { name: "Woodblock" })).toBeChecked();
 });
@@ -41,9 +37,9 @@ test("uses the default sound for a preset whose sound this version lacks", async
 test("renames a preset and keeps its settings", async () => {
   await renderPreset();
 
-  await pressButton("Rename Tremolo");
+  await pressControl("Rename Tremolo");
   fireEvent.changeText(screen.getByLabelText("Name"), "摇指");
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(screen.getByRole("button", { name: "Use 摇指, 96 BPM · 3 beats" })).toBeOnTheScreen();
   expect(screen.queryByText("Tremolo")).toBeNull();
@@ -52,8 +48,8 @@ test("renames a preset and keeps its settings", async () => {
 test("deletes a preset after asking", async () => {
   await renderPreset();
 
-  await pressButton("Delete Tremolo");
-  await pressButton("Delete");
+  await pressControl("Delete Tremolo");
+  await pressControl("Delete");
 
   expect(screen.getByText("No presets yet")).toBeOnTheScreen();
 });

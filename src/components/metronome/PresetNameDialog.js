@@ -2,7 +2,7 @@ import { Formik } from "formik";
 import { object, string } from "yup";
 import { Dialog } from "@/components/Dialog";
 import { FormField } from "@/components/FormField";
-import { joinDetails } from "@/helpers/scoreSummary";
+import { joinDetails } from "@/helpers/format";
 import { getPresetSettings, usePresets } from "./usePresets";
 
 const MAX_NAME_LENGTH = 20;

@@ -1,6 +1,5 @@
 import { useSelector } from "react-redux";
-import { formatByteSize, formatCount } from "@/helpers/format";
-import { joinDetails } from "@/helpers/scoreSummary";
+import { formatByteSize, formatCount, joinDetails } from "@/helpers/format";
 import { selectDownload } from "@/store/savedScoresSlice";
 import { colors } from "@/theme";
 import { Text } from "../Text";

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { Pressable, StyleSheet, View } from "react-native";
-import { joinDetails } from "@/helpers/scoreSummary";
+import { joinDetails } from "@/helpers/format";
 import { colors, PRESSED_OPACITY, spacing } from "@/theme";
 import { PressableCard } from "../Card";
 import { Icon } from "../Icon";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { formatDuration } from "@/helpers/format";
-import { ERA_LABELS, joinDetails } from "@/helpers/scoreSummary";
+import { formatDuration, joinDetails } from "@/helpers/format";
+import { ERA_LABELS } from "@/helpers/scoreSummary";
 import { colors, radii, spacing } from "@/theme";
 import { Card } from "../Card";
 import { Text } from "../Text";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
-import { joinDetails } from "@/helpers/scoreSummary";
+import { joinDetails } from "@/helpers/format";
 import { selectDownload } from "@/store/savedScoresSlice";
 import { colors, spacing } from "@/theme";
 import { Icon } from "../Icon";

@@ -5,7 +5,7 @@ import { BannerCard } from "../Card";
 import { IconTile } from "../IconTile";
 import { Text } from "../Text";
 
-const RETRY_ACTION = { label: "Try again", icon: "refresh", handlerName: "retry" };
+const RETRY_ACTION = { label: "Try again", icon: "refresh", handlerName: "restartCapture" };
 const CONTENT_BY_STATUS = {
   asking: {
     icon: "mic",

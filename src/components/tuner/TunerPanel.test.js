@@ -1,9 +1,10 @@
 import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 import { createTone } from "@test/audio/signals";
 import { createFakeServices } from "@test/createFakeServices";
 import { createFakeMicrophone } from "@test/fakes/microphone";
+import { pressControl } from "@test/interactions";
 import { advanceTime, renderScreen } from "@test/renderScreen";
 import { setAppState } from "@test/appState";
 import { colors } from "@/theme";
@@ -30,11 +31,6 @@ function emitTone(microphone, frequencyHz, levelDb = -20) {
       microphone.emitSamples(samples.subarray(start, start + BLOCK_SIZE), SAMPLE_RATE);
     }
   });
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 describe("reading", () => {
@@ -72,7 +68,7 @@ describe("reading", () => {
 
   test("says to stop tightening an octave above the picked string", async () => {
     const { microphone } = await renderTuner();
-    await pressControl("button", "String 13, A3");
+    await pressControl("String 13, A3");
 
     emitTone(microphone, 440);
 
@@ -82,9 +78,9 @@ describe("reading", () => {
 
   test("follows the nearest string again after Auto", async () => {
     const { microphone } = await renderTuner();
-    await pressControl("button", "String 13, A3");
+    await pressControl("String 13, A3");
 
-    await pressControl("checkbox", "Auto");
+    await pressControl("Auto", "checkbox");
     emitTone(microphone, 436);
 
     expect(screen.getByText("String 8 · 436.0 Hz · −16 cents")).toBeOnTheScreen();
@@ -98,7 +94,7 @@ describe("settings", () => {
     emitTone(microphone, 440);
     expect(screen.getByText("2 of 21 in tune")).toBeOnTheScreen();
 
-    await pressControl("radio", "Key of G");
+    await pressControl("Key of G", "radio");
 
     expect(
       screen.getByText("From D to G: move bridges 4, 9, 14 and 19 to the right."),
@@ -109,8 +105,8 @@ describe("settings", () => {
 
   test("A4 is adjustable, and is remembered after a restart", async () => {
     const { microphone, services, unmount } = await renderTuner();
-    await pressControl("button", "Raise A4 by 1 Hz");
-    await pressControl("button", "Raise A4 by 1 Hz");
+    await pressControl("Raise A4 by 1 Hz");
+    await pressControl("Raise A4 by 1 Hz");
     unmount();
     await renderScreen(TunerPanel, { services });
 
@@ -124,7 +120,7 @@ describe("reference tones", () => {
   test("the tuner does not take its own tone for the string", async () => {
     const { microphone, audio } = await renderTuner();
 
-    await pressControl("button", "Play the reference tone, A4");
+    await pressControl("Play the reference tone, A4");
     emitTone(microphone, 440);
     expect(audio.getActiveSources()).toHaveLength(1);
     expect(screen.getByText("0 of 21 in tune")).toBeOnTheScreen();
@@ -137,9 +133,9 @@ describe("reference tones", () => {
 
   test("sound without the microphone, at the chosen pitch standard", async () => {
     const { audio } = await renderTuner({ permission: "denied" });
-    await pressControl("button", "Raise A4 by 1 Hz");
+    await pressControl("Raise A4 by 1 Hz");
 
-    await pressControl("button", "String 13, A3");
+    await pressControl("String 13, A3");
 
     expect(audio.getSessionState().mode).toBe("playback");
     expect(audio.getActiveSources()[0].playbackRate.value).toBeCloseTo(441 / 440, 5);
@@ -168,7 +164,7 @@ describe("microphone", () => {
       promptResult: "denied",
     });
 
-    await pressControl("button", "Open settings");
+    await pressControl("Open settings");
     expect(microphone.openSettingsCount).toBe(1);
     setAppState("background");
     microphone.permission = "granted";
@@ -184,7 +180,7 @@ describe("microphone", () => {
     expect(screen.getByText("The microphone is busy")).toBeOnTheScreen();
 
     microphone.isBusy = false;
-    await pressControl("button", "Try again");
+    await pressControl("Try again");
 
     expect(microphone.isCapturing()).toBe(true);
   });
@@ -233,7 +229,7 @@ describe("microphone", () => {
     microphone.isBusy = false;
     microphone.startCapture = (listeners) =>
       new Promise((resolve) => setTimeout(resolve, 1000)).then(() => startCapture(listeners));
-    await pressControl("button", "Try again");
+    await pressControl("Try again");
 
     setAppState("background");
     await advanceTime(2000);

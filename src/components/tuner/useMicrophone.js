@@ -14,12 +14,12 @@ export function useMicrophone({ isEnabled, onSamples }) {
   const promptRef = useRef(null);
   const handleSamples = useEffectEvent(onSamples);
 
-  function retry() {
+  function restartCapture() {
     setStatus("starting");
     setAttemptCount((count) => count + 1);
   }
   const handleStatus = useEffectEvent((captureStatus) => {
-    if (captureStatus === "rerouted") retry();
+    if (captureStatus === "rerouted") restartCapture();
     else setStatus(captureStatus);
   });
 
@@ -60,5 +60,5 @@ export function useMicrophone({ isEnabled, onSamples }) {
     };
   }, [audio, microphone, isEnabled, attemptCount]);
 
-  return { status, retry, openSettings: () => microphone.openSettings() };
+  return { status, restartCapture, openSettings: () => microphone.openSettings() };
 }

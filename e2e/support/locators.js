@@ -1,0 +1,1 @@
+export const getButton = (page, name) => page.getByRole("button", { name, exact: true });
