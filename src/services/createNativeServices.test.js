@@ -6,6 +6,10 @@ import { createNativeServices } from "./createNativeServices";
 jest.mock("react-native/Libraries/TurboModule/TurboModuleRegistry", () => {
   const registry = jest.requireActual("react-native/Libraries/TurboModule/TurboModuleRegistry");
   const modules = {
+    RNCDatePicker: {},
+    RNCTimePicker: {},
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
     RNCWebViewModule: {},
     AudioAPIModule: {
       install() {
