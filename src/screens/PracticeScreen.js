@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { PracticeView } from "@/components/practice/PracticeView";
+import { useClearLastPractice } from "@/components/practice/usePracticeSettings";
 import { ScoreUnavailableState } from "@/components/scores/ScoreUnavailableState";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
@@ -10,6 +11,7 @@ import { radii } from "@/theme";
 export function PracticeScreen() {
   const { id } = useLocalSearchParams();
   const { score, pageUris, error, refetch } = useScore(id);
+  useClearLastPractice({ scoreId: id, isWithdrawn: error?.code === "score_not_found" });
 
   if (score) return <PracticeView key={score.id} score={score} pageUris={pageUris} />;
   return (

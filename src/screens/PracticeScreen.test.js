@@ -290,3 +290,15 @@ test("an unknown score says so", async () => {
 
   expect(screen.getByText("This score isn’t in the library")).toBeOnTheScreen();
 });
+
+test("Continue practising stops offering a score that was withdrawn", async () => {
+  const { services, unmount } = await openPractice();
+  unmount();
+  await renderApp({ services, score: createScore({ id: "another-score" }) });
+
+  await pressControl(/^Resume/);
+  await pressControl("Go back");
+
+  expect(screen).toHavePathname("/");
+  expect(screen.queryByText("Continue practising")).toBeNull();
+});

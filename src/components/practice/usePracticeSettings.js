@@ -13,6 +13,16 @@ export function useLastPractice() {
   return useUserPreference("lastPractice", null);
 }
 
+/** Clears the last practice once its score is known to be withdrawn, so that it is not offered again. */
+export function useClearLastPractice({ scoreId, isWithdrawn }) {
+  const [lastPractice, saveLastPractice] = useLastPractice();
+  const shouldClear = isWithdrawn && lastPractice?.scoreId === scoreId;
+  const clearLastPractice = useEffectEvent(() => saveLastPractice(null));
+  useEffect(() => {
+    if (shouldClear) clearLastPractice();
+  }, [shouldClear]);
+}
+
 /** Returns `[settings, updateSettings]`: the click settings, `loop` and `isMelodyOn` of one score. */
 export function usePracticeSettings(score) {
   const [{ sound, visualDelayMs }, updateDeviceSettings] = useMetronomeSettings();
