@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { waitUntil } from "../server/test/support/waitUntil.js";
+import { spellThreeDigitNumber } from "../src/helpers/numberWords.js";
 import { findAccessibilityViolations } from "./support/accessibility.js";
 import {
   addSlot,
@@ -38,6 +39,18 @@ async function openSignedIn(t, account, options) {
   await signInFromScreen(device.page, account);
   await device.page.getByRole("tab", { name: "Upcoming" }).waitFor();
   return device;
+}
+
+/** Returns the number that the parental gate spells. */
+async function readChallenge(page) {
+  const words = await page.getByText(/hundred/).textContent();
+  const numbers = Array.from({ length: 900 }, (_, index) => 100 + index);
+  return numbers.find((number) => spellThreeDigitNumber(number) === words);
+}
+
+async function submitGateAnswer(page, number) {
+  await page.getByLabel("Type this number in digits").fill(String(number));
+  await getButton(page, "Continue").click();
 }
 
 test("acceptance check 8: a paid booking is confirmed, and its slot is no longer open", async (t) => {
@@ -79,15 +92,25 @@ test("acceptance check 10: a wrong answer at the parental gate blocks the paymen
   const { page, teacher, slot, learner } = await openCheckout(t, { learnerProfile });
 
   await getButton(page, "Pay").click();
-  const firstChallenge = await page.getByText(/hundred/).textContent();
-  await page.getByLabel("Type this number in digits").fill("12");
-  await getButton(page, "Continue").click();
+  const firstChallenge = await readChallenge(page);
+  await submitGateAnswer(page, firstChallenge === 100 ? 101 : 100);
 
   await page.getByText("That’s not right").waitFor();
-  assert.notEqual(await page.getByText(/hundred/).textContent(), firstChallenge);
+  assert.notEqual(await readChallenge(page), firstChallenge);
   assert.equal(await page.locator("iframe").count(), 0);
   assert.deepEqual(await listBookings(learner), []);
   assert.deepEqual(await listOpenSlotIds(stack, teacher), [slot.id]);
+});
+
+test("the right answer at the parental gate lets a child's lesson be paid", async (t) => {
+  const learnerProfile = { birthYear: new Date().getFullYear() - 10 };
+  const { page } = await openCheckout(t, { learnerProfile });
+  await getButton(page, "Pay").click();
+
+  await submitGateAnswer(page, await readChallenge(page));
+  await submitPaymentPage(page);
+
+  await page.getByText("You’re booked!").waitFor();
 });
 
 test("acceptance check 11: a slot at 10:30 is refused beside one at 10:00", async (t) => {
