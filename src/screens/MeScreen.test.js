@@ -1,14 +1,16 @@
 import { screen } from "expo-router/testing-library";
 import { createFakeServices } from "@test/createFakeServices";
 import { serveAccount } from "@test/fixtures/accounts";
+import { createScore, serveScores } from "@test/fixtures/scores";
 import { pressControl } from "@test/interactions";
 import { renderScreen } from "@test/renderScreen";
 import { upsertRecord } from "@/database/recordsRepository";
 import { MeScreen } from "./MeScreen";
 
-async function renderWithGuestFavourite() {
+async function renderWithGuestFavourite(scores = [createScore({ id: "a" })]) {
   const services = await createFakeServices();
   const account = serveAccount(services.server);
+  serveScores(services.server, scores);
   await upsertRecord(services.database, { userId: null, type: "favourite", id: "a", data: {} });
   await renderScreen(MeScreen, { services });
   return account;
@@ -21,6 +23,12 @@ test("shows the account, with the guest's favourite, after sign-in", async () =>
 
   expect(screen.getByRole("button", { name: "Backup, Up to date" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Favourites, 1" })).toBeOnTheScreen();
+});
+
+test("does not count a favourite whose score was withdrawn", async () => {
+  await renderWithGuestFavourite([]);
+
+  expect(screen.getByRole("button", { name: "Favourites" })).toBeOnTheScreen();
 });
 
 test("hides the account's records after sign-out", async () => {

@@ -3,15 +3,16 @@ import { useSelector } from "react-redux";
 import { MenuList, MenuRow } from "@/components/MenuList";
 import { formatByteSize } from "@/helpers/format";
 import { selectRecordsById } from "@/store/recordsSlice";
-import { selectDownloadedByteSize } from "@/store/savedScoresSlice";
+import { selectDownloadedByteSize, selectFavouriteScores } from "@/store/savedScoresSlice";
 
-function useRecordCount(type) {
-  return useSelector((state) => Object.keys(selectRecordsById(state, type)).length);
-}
+// A favourite whose score was withdrawn before this phone stored it is not listed, or counted.
+const selectFavouriteCount = (state) => selectFavouriteScores(state).length;
+const selectPresetCount = (state) =>
+  Object.keys(selectRecordsById(state, "metronomePreset")).length;
 
 export function RecordsMenu() {
-  const favouriteCount = useRecordCount("favourite");
-  const presetCount = useRecordCount("metronomePreset");
+  const favouriteCount = useSelector(selectFavouriteCount);
+  const presetCount = useSelector(selectPresetCount);
   const downloadedByteSize = useSelector(selectDownloadedByteSize);
   const rows = [
     { label: "My lessons", icon: "calendar", tone: "info", path: "/my-lessons" },
