@@ -36,4 +36,4 @@ export const scoresApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetScoresInfiniteQuery, useGetScoreQuery } = scoresApi;
+export const { useGetScoresInfiniteQuery, useGetScoreQuery, useGetScoreSummariesQuery } = scoresApi;

@@ -115,6 +115,16 @@ test("removes a download from the Downloads screen after confirmation", async ()
   expect(screen.getByText("No downloads yet")).toBeOnTheScreen();
 });
 
+test("warns that a withdrawn score cannot be downloaded again before removing it", async () => {
+  const services = await pressAndCloseApp("Download for offline");
+  serveScores(services.server, []);
+  await renderDetail(services);
+
+  await pressControl("Remove download");
+
+  expect(await screen.findByText(/you can’t download it again/)).toBeOnTheScreen();
+});
+
 test("lists a favourite on the Favourites screen", async () => {
   const services = await pressAndCloseApp("Add Jasmine Flower to favourites");
 
