@@ -10,7 +10,7 @@ const UNDEFINED_TABLE_SQLSTATE = "42P01";
 export class UsageError extends Error {}
 
 /** Returns one line with the cause and the fix, or null when `error` is a defect. */
-export function describeCommandError(error) {
+function describeCommandError(error) {
   if (error instanceof UsageError || error instanceof ConfigError) return error.message;
   if (error.code?.startsWith?.("ERR_PARSE_ARGS")) return error.message;
   if (error.code === "EADDRINUSE") {
