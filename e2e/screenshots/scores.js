@@ -63,6 +63,15 @@ async function captureDetail({ page, context, openApp, captureScreen }) {
   await page.getByRole("button", { name: /^Remove the download/ }).click();
   await captureScreen("downloads-remove");
 
+  await context.route(SCORE_LIST_URL, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await openApp("/downloads");
+  await page.getByRole("button", { name: /^Remove the download/ }).click();
+  await page.getByText("has left the library").waitFor();
+  await captureScreen("downloads-remove-withdrawn");
+  await context.unroute(SCORE_LIST_URL);
+
   await openApp("/favourites");
   await page.getByRole("button", { name: /^Jasmine Flower,/ }).waitFor();
   await captureScreen("favourites");
